@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+export const emailSchema = z
+  .string('Enter your email address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'An email address has at most 254 characters.')
+  .pipe(z.email('Enter an email address such as name@example.com.'));
+
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: z
+    .string('Enter your password.')
+    .min(8, 'A password has at least 8 characters.')
+    .max(256, 'A password has at most 256 characters.'),
+  deviceId: z
+    .string()
+    .regex(/^[\w.-]{1,100}$/, 'A device id has 1 to 100 letters, digits, dots, dashes or underscores.')
+    .optional(),
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const refreshRequestSchema = z.object({
+  refreshToken: z.string('A refresh token is required.').min(1).max(512),
+});
+export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
+
+/** Empty for the plain series (INV-0007), else the device's letters (INV-B-0001). */
+export const seriesSchema = z.string().regex(/^[A-Z]{0,4}$/);
+
+export const accountSchema = z.object({ id: z.uuid(), email: z.string() });
+export type Account = z.infer<typeof accountSchema>;
+
+export const signInSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  account: accountSchema,
+  /** Null when the sign-in named no device. */
+  series: seriesSchema.nullable(),
+});
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
+export type ApiErrorBody = z.infer<typeof apiErrorSchema>;

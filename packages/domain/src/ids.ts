@@ -1,0 +1,17 @@
+import { v5 } from 'uuid';
+
+// Part of the stored format: changing it would let one quote become two invoices.
+const NAMESPACE = '6f1c0a52-8b0e-4d57-9c3a-2f7d1e9b64a8';
+
+/** The same on every phone, so converting one quote twice gives one invoice. */
+export function invoiceIdFor(quoteId: string): string {
+  return v5(`invoice:${quoteId}`, NAMESPACE);
+}
+
+export function goodwillWriteOffId(refundId: string): string {
+  return v5(`goodwill:${refundId}`, NAMESPACE);
+}
+
+export function spreadShareId(spreadId: string, invoiceId: string): string {
+  return v5(`share:${spreadId}:${invoiceId}`, NAMESPACE);
+}

@@ -1,0 +1,64 @@
+import type { Day } from '../day';
+import { currencyDecimals } from './currency';
+import { exact, fixedText } from './exact';
+import { exactMoney, type Money, moneyText } from './money';
+
+/** Shows numbers and days the way that one phone writes them, in one currency. */
+export interface Formatter {
+  locale: string;
+  currency: string;
+  currencySign: string;
+  decimalMark: '.' | ',';
+  /** "$1,234.50" */
+  money: (amount: Money) => string;
+  /** A stored price, which may have up to four decimals: "$0.125". */
+  finePrice: (text: string) => string;
+  /** An amount as it would be typed, for filling a field: "1234,50". */
+  typedMoney: (amount: Money) => string;
+  /** A stored number as it would be typed: "1,5" or "2 1/4". */
+  number: (text: string) => string;
+  /** "Jan 6, 2027" */
+  day: (day: Day) => string;
+  /** "Jan 6" */
+  dayAndMonth: (day: Day) => string;
+  /** "Wednesday, January 6" */
+  weekday: (day: Day) => string;
+}
+
+function dayWriter(locale: string, options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  const writer = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  return (day) => writer.format(new Date(`${day}T12:00:00Z`));
+}
+
+export function createFormatter(locale: string, currency: string): Formatter {
+  const decimals = currencyDecimals(currency);
+  const currencyWriter = (least: number, most: number): Intl.NumberFormat =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: least,
+      maximumFractionDigits: most,
+    });
+  const amounts = currencyWriter(decimals, decimals);
+  const finePrices = currencyWriter(decimals, 4);
+  const decimalMark = new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
+  const number = (text: string): string =>
+    text.includes('/') ? exact(text).toFraction(true) : text.replace('.', decimalMark);
+
+  return {
+    locale,
+    currency,
+    decimalMark,
+    currencySign: currencyWriter(0, 0)
+      .format(0)
+      .replace(/[\p{Nd}\p{Cf}\s]/gu, ''),
+    // Phones format numbers only. Fifteen digits survive that trip unchanged.
+    money: (amount) => amounts.format(Number(moneyText(amount))),
+    finePrice: (text) => finePrices.format(Number(text)),
+    typedMoney: (amount) => number(fixedText(exactMoney(amount), decimals)),
+    number,
+    day: dayWriter(locale, { day: 'numeric', month: 'short', year: 'numeric' }),
+    dayAndMonth: dayWriter(locale, { day: 'numeric', month: 'short' }),
+    weekday: dayWriter(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
+  };
+}

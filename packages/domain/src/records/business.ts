@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import * as field from './fields';
+
+const prefix = z
+  .string()
+  .trim()
+  .max(12, 'Use at most 12 characters.')
+  // Otherwise INV1 + 0001 and INV + 10001 would be the same number.
+  .refine((value) => !/\d$/.test(value), 'End with a letter or a dash, such as 2027-.');
+
+export const businessSchema = z.object({
+  ...field.identity,
+  ownerId: z.string(),
+  name: field.name,
+  logoUrl: field.shortText.optional(),
+  currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a currency.'),
+  taxPct: field.percent,
+  termsDays: z.int().min(0).max(field.LIMITS.termsDays, `Use at most ${field.LIMITS.termsDays} days.`),
+  marginPct: field.marginPct,
+  hourlyRate: field.money.optional(),
+  quotePrefix: prefix,
+  invoicePrefix: prefix,
+  contactDetails: field.shortText.optional(),
+  howToPay: field.shortText.optional(),
+});
+export type Business = z.infer<typeof businessSchema>;

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { seriesSchema } from '../accounts';
+import * as field from './fields';
+
+export const lineItemSchema = z.object({
+  id: field.id,
+  description: field.shortText.min(1, 'Describe this item.'),
+  quantity: field.positiveQuantity,
+  unitPrice: field.money,
+  /** What one cost to make when the line was added. */
+  unitCost: field.money.optional(),
+  photoKey: field.id.optional(),
+  productKey: field.shortText.optional(),
+});
+export type LineItem = z.infer<typeof lineItemSchema>;
+
+const shareType = z.enum(['pct', 'amount']);
+export type ShareType = z.infer<typeof shareType>;
+
+const depositSchema = z.object({ type: shareType, value: field.price, dueDate: field.day.optional() });
+export type Deposit = z.infer<typeof depositSchema>;
+
+export const documentSchema = z.object({
+  ...field.identity,
+  kind: z.enum(['quote', 'invoice']),
+  number: field.name,
+  series: seriesSchema,
+  sequence: z.int().min(1),
+  clientId: field.id,
+  orderId: field.id.optional(),
+  sourceQuoteId: field.id.optional(),
+  issueDate: field.day,
+  dueDate: field.day.optional(),
+  validUntil: field.day.optional(),
+  /** What the baker decided. Partial, paid and converted are derived: see `statementOf`. */
+  status: z.enum(['draft', 'sent', 'accepted', 'declined', 'converted', 'unpaid', 'partial', 'paid', 'void']),
+  lines: field.rows(lineItemSchema),
+  discountType: shareType,
+  discountValue: field.price,
+  taxPct: field.percent,
+  shipping: field.money,
+  deposit: depositSchema.optional(),
+  terms: field.longText,
+  notes: field.longText.optional(),
+  createdAt: field.instant,
+});
+export type SalesDocument = z.infer<typeof documentSchema>;
+export type DocumentKind = SalesDocument['kind'];
+export type DocumentStatus = SalesDocument['status'];

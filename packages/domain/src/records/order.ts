@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import * as field from './fields';
+
+const orderItemSchema = z.object({
+  id: field.id,
+  recipeId: field.id.optional(),
+  designId: field.id.optional(),
+  label: field.name,
+  quantity: field.positiveQuantity,
+});
+
+export const orderSchema = z.object({
+  ...field.identity,
+  clientId: field.id,
+  title: field.shortText,
+  description: field.longText.optional(),
+  dueAt: field.instant,
+  fulfilment: z.enum(['delivery', 'pickup']),
+  deliveryAddress: field.shortText.optional(),
+  stage: z.enum(['Pending', 'Confirmed', 'InProgress', 'Ready', 'Delivered', 'Cancelled']),
+  deliveredAt: field.instant.optional(),
+  price: field.money,
+  notes: field.longText.optional(),
+  items: field.rows(orderItemSchema),
+  createdAt: field.instant,
+});

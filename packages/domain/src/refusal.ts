@@ -1,0 +1,58 @@
+import { type Money, moneyText } from './numbers/money';
+
+const MESSAGES = {
+  'not-positive': () => 'Enter an amount above 0.',
+  'whole-units-only': () => 'This currency has no decimals.',
+  'future-date': () => 'The date cannot be in the future.',
+  'above-balance': (balance) => `That is more than the balance of ${balance}.`,
+  'no-balance': () => 'Nothing is left to pay.',
+  'rises-above-balance': (most) => `This payment can be at most ${most}, which clears the balance.`,
+  'refunds-exceed-payments': (refunded) =>
+    `Payments cannot fall below the ${refunded} refunded. Remove the refund first.`,
+  'above-paid': (paid) => `That is more than the ${paid} paid.`,
+  'above-owed': (owed) => `That is more than the ${owed} that this client owes.`,
+  'no-longer-fits': (balance) => `It no longer fits: the balance is now ${balance}.`,
+  'entry-missing': () => 'That entry is no longer here.',
+  'not-correctable': () => 'Only a payment that still counts can be corrected.',
+  'total-too-large': () => 'The total is too large. Keep it under one billion.',
+  'total-below-paid': (excess) => `The new total is below what is paid, leaving ${excess} to refund.`,
+  'has-entries': () => 'It has payments, so it cannot be deleted. Void or decline it instead.',
+  'not-accepted': () => 'Only an accepted quote can become an invoice.',
+  converted: () => 'This quote has become an invoice. Make the change there.',
+  closed: () => 'This is cancelled. Reopen it to make changes.',
+  'wrong-kind': () => 'That does not apply to this kind of document.',
+  'document-missing': () => 'That quote or invoice has been deleted.',
+  'client-missing': () => 'That client has been deleted. Choose another.',
+  'client-owes': (owed) => `This client still owes ${owed}. Settle, write off or void their invoices first.`,
+  'business-missing': () => 'Set up your business first.',
+  'currency-in-use': () => 'The currency cannot change while you have quotes or invoices.',
+  'same-prefix': () => 'Quotes and invoices need different prefixes.',
+} as const satisfies Record<string, (amount: string) => string>;
+export type RefusalCode = keyof typeof MESSAGES;
+
+/** A business rule said no, and nothing was changed. `amount` is the figure that the message names. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly amount: Money = 0,
+  ) {
+    super(MESSAGES[code](moneyText(amount)));
+    this.name = 'Refusal';
+  }
+
+  /** The message with its amount written the baker's way. */
+  describe(writeMoney: (amount: Money) => string): string {
+    return MESSAGES[this.code](writeMoney(this.amount));
+  }
+}
+
+/** The refusal that a rule would give, so that a form can say so before saving. */
+export function refusalFrom(rule: () => unknown): Refusal | undefined {
+  try {
+    rule();
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
