@@ -1,0 +1,48 @@
+import { type Formatter, type LineItem, type Money, type Statement } from '@baker/domain';
+import { type Html, html } from '../page/html';
+import { type Facts, isolated, sums, typed } from '../page/parts';
+import { shareLabel } from './share-label';
+
+function lineRow(line: LineItem, amount: Money, format: Formatter): Html {
+  return html`<tr>
+    <td class="wide">${typed(line.description)}</td>
+    <td class="number quantity">${format.number(line.quantity)}</td>
+    <td class="number">${isolated(format.finePrice(line.unitPrice))}</td>
+    <td class="number">${isolated(format.money(amount))}</td>
+  </tr>`;
+}
+
+function totalRows({ document, totals }: Statement, format: Formatter): Facts {
+  return [
+    { label: 'Subtotal', value: format.money(totals.subtotal) },
+    totals.discount > 0 && {
+      label: shareLabel('Discount', document.discountType, document.discountValue, format),
+      value: format.money(-totals.discount),
+    },
+    totals.tax > 0 && {
+      label: shareLabel('Tax', 'pct', document.taxPct, format),
+      value: format.money(totals.tax),
+    },
+    totals.shipping > 0 && { label: 'Shipping', value: format.money(totals.shipping) },
+    { label: 'Total', value: format.money(totals.total), isResult: true },
+  ];
+}
+
+/** The lines and what they come to. */
+export function charges(statement: Statement, format: Formatter): Html {
+  const { document, totals } = statement;
+  return html`<table aria-label="Items">
+      <thead>
+        <tr>
+          <th scope="col" class="wide">Description</th>
+          <th scope="col" class="number">Qty</th>
+          <th scope="col" class="number">Unit price</th>
+          <th scope="col" class="number">Amount</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${document.lines.map((line, index) => lineRow(line, totals.lines[index] as Money, format))}
+      </tbody>
+    </table>
+    ${sums(totalRows(statement, format))}`;
+}

@@ -1,0 +1,51 @@
+import {
+  counts,
+  type Entry,
+  ENTRY_NAMES,
+  type Formatter,
+  ledgerLines,
+  METHOD_NAMES,
+  type Statement,
+  toMoney,
+} from '@baker/domain';
+import { type Content, type Html, html } from '../page/html';
+import { isolated, sums } from '../page/parts';
+import { settlementRows, WRITE_OFF_NAME } from './settlement';
+
+function entryRow(entry: Entry, format: Formatter): Html {
+  const name = entry.kind === 'writeOff' ? WRITE_OFF_NAME : ENTRY_NAMES[entry.kind];
+  const method = entry.method && ` · ${METHOD_NAMES[entry.method]}`;
+  const amount = toMoney(entry.amount);
+  const tip = toMoney(entry.tip);
+  const tipRemark = tip > 0 && html`<span class="quiet">(plus a ${isolated(format.money(tip))} tip)</span>`;
+  return html`<tr>
+    <td class="date">${isolated(format.day(entry.paidOn))}</td>
+    <td class="wide">${name}${method} ${tipRemark}</td>
+    <td class="number">${isolated(format.money(entry.kind === 'refund' ? -amount : amount))}</td>
+  </tr>`;
+}
+
+/** Every entry that counts, and what they leave. An entry's note is the baker's own and stays off the page. */
+export function payments(statement: Statement, format: Formatter): Content {
+  const entries = ledgerLines(statement.ledger)
+    .map(({ entry }) => entry)
+    .filter(counts);
+  const settlement = sums(settlementRows(statement, format));
+  if (entries.length === 0) return settlement;
+  return html`<section class="payments">
+    <h2>Payments</h2>
+    <table aria-label="Payments">
+      <thead>
+        <tr>
+          <th scope="col">Date</th>
+          <th scope="col" class="wide">Details</th>
+          <th scope="col" class="number">Amount</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${entries.map((entry) => entryRow(entry, format))}
+      </tbody>
+    </table>
+    ${settlement}
+  </section>`;
+}

@@ -1,0 +1,8 @@
+export { documentPrintable } from './document/printable';
+export type { PageSettings, Printable } from './page/printable';
+export { PAGE_MARGIN_POINTS, type Paper, PAPER_POINTS, paperForRegion } from './paper';
+export type { Parties } from './parties';
+export { receiptPrintable } from './receipt';
+export { reminderText } from './reminder';
+export { takingsCsv } from './takings-csv';
+export { whatsAppNumber } from './whatsapp-number';

@@ -1,0 +1,311 @@
+import { html } from './html';
+
+export const STYLES = html`<style>
+  :root {
+    --text: #1e1a1b;
+    --second: #5c574f;
+    --accent: #6e5a3e;
+    --hairline: #d4cfc4;
+    --tint: #f5f1ea;
+    --good: #5a6348;
+    --bad: #7a4538;
+    --serif: ui-serif, Georgia, 'Noto Serif', 'Liberation Serif', serif;
+    font:
+      13px/1.4 system-ui,
+      -apple-system,
+      Roboto,
+      'Segoe UI',
+      'Liberation Sans',
+      sans-serif;
+    font-variant-numeric: tabular-nums;
+    color: var(--text);
+    background: #fff;
+    text-align: left;
+    -webkit-text-size-adjust: 100%;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+    padding: 0;
+  }
+  h2,
+  thead th {
+    font-size: 0.8rem;
+    font-weight: 600;
+    letter-spacing: 0.06em;
+    text-transform: uppercase;
+    color: var(--accent);
+  }
+  h2 {
+    margin-bottom: 0.3rem;
+    break-after: avoid;
+  }
+  .typed {
+    display: block;
+    white-space: pre-wrap;
+    overflow-wrap: anywhere;
+    unicode-bidi: plaintext;
+  }
+  .quiet,
+  .as-of {
+    color: var(--second);
+  }
+  .name {
+    font-size: 1.1rem;
+    font-weight: 600;
+  }
+
+  header {
+    display: flex;
+    justify-content: space-between;
+    gap: 1rem 2rem;
+    padding-bottom: 1.2rem;
+    border-bottom: 2px solid var(--accent);
+  }
+  .business {
+    margin-bottom: 0.4rem;
+    font: 2rem/1.15 var(--serif);
+    color: var(--accent);
+  }
+  .title {
+    flex: none;
+    max-width: 45%;
+    text-align: right;
+  }
+  h1 {
+    font: 2rem/1.15 var(--serif);
+  }
+  h1 .typed {
+    margin-top: 0.3rem;
+    font:
+      500 1.1rem/1.4 system-ui,
+      Roboto,
+      'Liberation Sans',
+      sans-serif;
+    color: var(--second);
+  }
+  .mark {
+    display: inline-block;
+    margin-top: 0.5rem;
+    padding: 0.15rem 0.8rem;
+    border: 2px solid;
+    border-radius: 6px;
+    font-size: 1.1rem;
+    font-weight: 700;
+    letter-spacing: 0.08em;
+    color: var(--second);
+  }
+  .mark.good {
+    color: var(--good);
+  }
+  .mark.bad {
+    color: var(--bad);
+  }
+
+  .overview {
+    display: flex;
+    align-items: flex-start;
+    justify-content: space-between;
+    gap: 1.2rem 2rem;
+    margin: 1.4rem 0;
+  }
+  .overview > section {
+    flex: 1;
+  }
+  .overview > .headline {
+    flex: none;
+    width: 46%;
+    padding: 0.9rem 1.1rem;
+    border-radius: 10px;
+    background: var(--tint);
+  }
+  .figure {
+    margin-bottom: 0.4rem;
+    font-size: 1.9rem;
+    font-weight: 600;
+    line-height: 1.15;
+    overflow-wrap: anywhere;
+  }
+  dl > div {
+    display: flex;
+    justify-content: space-between;
+    align-items: baseline;
+    gap: 1rem;
+  }
+  dt {
+    color: var(--second);
+  }
+  dd {
+    text-align: right;
+  }
+
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  th,
+  td {
+    padding: 0.45rem 0 0.45rem 1.2rem;
+    border-bottom: 1px solid var(--hairline);
+    text-align: left;
+    vertical-align: top;
+  }
+  th:first-child,
+  td:first-child {
+    padding-left: 0;
+  }
+  thead th {
+    border-bottom-color: var(--accent);
+    white-space: nowrap;
+  }
+  .wide {
+    width: 100%;
+  }
+  .date,
+  .number {
+    white-space: nowrap;
+  }
+  .number {
+    text-align: right;
+  }
+  /* WebKit keeps a block whole across pages, but not a table row. */
+  tr,
+  td .typed,
+  .overview,
+  .sums {
+    break-inside: avoid;
+  }
+
+  .sums {
+    width: 46%;
+    margin: 0.6rem 0 0 auto;
+  }
+  .sums > div {
+    padding: 0.15rem 0;
+  }
+  .sums dd {
+    white-space: nowrap;
+  }
+  .sums > .result {
+    margin-top: 0.3rem;
+    padding-top: 0.4rem;
+    border-top: 1px solid var(--accent);
+    font-size: 1.15rem;
+    font-weight: 600;
+  }
+  .result dt {
+    color: inherit;
+  }
+  .payments {
+    margin-top: 1rem;
+    break-inside: avoid;
+  }
+  .payments h2 {
+    margin: 0;
+    font: 1.3rem var(--serif);
+    letter-spacing: 0;
+    text-transform: none;
+  }
+  .acknowledgement {
+    padding: 0.8rem 0;
+    border: solid var(--hairline);
+    border-width: 1px 0;
+    overflow-wrap: anywhere;
+  }
+  .passages {
+    margin-top: 1.4rem;
+  }
+  .passages > section {
+    margin-top: 0.8rem;
+    break-inside: avoid;
+  }
+  .as-of {
+    margin-top: 1rem;
+    font-size: 0.85rem;
+    break-before: avoid;
+  }
+
+  @media screen {
+    :root {
+      font-size: 15px;
+    }
+    main {
+      max-width: 52rem;
+      margin: 0 auto;
+      padding: 2rem;
+    }
+  }
+  @media screen and (max-width: 600px) {
+    main {
+      padding: 1.3rem 16px;
+    }
+    header,
+    .overview {
+      flex-direction: column;
+      align-items: stretch;
+    }
+    .business,
+    h1 {
+      font-size: 1.6rem;
+    }
+    .title {
+      display: flex;
+      max-width: none;
+      align-items: center;
+      justify-content: space-between;
+      gap: 1rem;
+      text-align: left;
+    }
+    .mark {
+      margin: 0;
+    }
+    .overview > .headline,
+    .sums {
+      width: auto;
+    }
+    /* Four columns do not fit a phone, so a row takes two lines. */
+    table,
+    thead,
+    tbody {
+      display: block;
+    }
+    tr {
+      display: flex;
+      flex-wrap: wrap;
+      column-gap: 0.3rem;
+      padding: 0.5rem 0;
+      border-bottom: 1px solid var(--hairline);
+    }
+    thead tr {
+      border-bottom-color: var(--accent);
+    }
+    th,
+    td {
+      padding: 0;
+      border: 0;
+    }
+    th.wide {
+      width: auto;
+    }
+    th:not(.wide, :last-child) {
+      position: absolute;
+      width: 1px;
+      overflow: hidden;
+      clip-path: inset(50%);
+    }
+    td.wide {
+      order: -1;
+    }
+    td:not(.wide, :last-child) {
+      color: var(--second);
+    }
+    tr > :last-child {
+      margin-left: auto;
+    }
+    .quantity::after {
+      content: ' ×';
+    }
+  }
+</style>`;

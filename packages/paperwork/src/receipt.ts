@@ -1,0 +1,84 @@
+import {
+  counts,
+  type Entry,
+  type Figures,
+  type Formatter,
+  type Ledger,
+  ledgerFigures,
+  ledgerLines,
+  METHOD_NAMES,
+  Refusal,
+  type Statement,
+  STATUS_NAMES,
+  toMoney,
+} from '@baker/domain';
+import { creditRows, outcomeRow } from './document/settlement';
+import { html } from './page/html';
+import { type Facts, isolated, masthead, overview, sums } from './page/parts';
+import { type PageSettings, type Printable, printable } from './page/printable';
+import type { Parties } from './parties';
+
+const WORDING = {
+  payment: {
+    title: 'Receipt',
+    client: 'Received from',
+    amount: 'Amount received',
+    verb: 'received this payment from',
+  },
+  refund: { title: 'Refund', client: 'Refunded to', amount: 'Amount refunded', verb: 'paid this refund to' },
+} as const;
+
+/** A goodwill refund takes its write-off along, or the receipt would show money that was never owed. */
+function figuresJustAfter(ledger: Ledger, entry: Entry): Figures {
+  const inOrder = ledgerLines(ledger).map((line) => line.entry);
+  const position = inOrder.indexOf(entry);
+  const entries = inOrder.filter((other, index) => index <= position || other.refundId === entry.id);
+  return ledgerFigures({ ...ledger, entries });
+}
+
+function standingRows(
+  { document, ledger, status, totals }: Statement,
+  entry: Entry,
+  format: Formatter,
+): Facts {
+  const figures = figuresJustAfter(ledger, entry);
+  const total = document.kind === 'quote' ? 'Quote total' : 'Invoice total';
+  return [
+    {
+      label: ledger.cancelled ? `${total} (${STATUS_NAMES[status].toLowerCase()})` : total,
+      value: format.money(totals.total),
+    },
+    ...creditRows(figures, 'Paid so far', format),
+    outcomeRow(figures, `Balance after this ${entry.kind}`, format),
+  ];
+}
+
+/** For a payment or a refund that counts. Anything else moved no money, and is refused. */
+export function receiptPrintable(
+  { business, client, statement }: Parties,
+  entryId: string,
+  settings: PageSettings,
+): Printable {
+  const { format } = settings;
+  const { document, ledger } = statement;
+  const entry = ledger.entries.find((candidate) => candidate.id === entryId && counts(candidate));
+  if (!entry || entry.kind === 'writeOff') throw new Refusal('entry-missing');
+
+  const wording = WORDING[entry.kind];
+  const tip = toMoney(entry.tip);
+  const headline = { label: wording.amount, figure: format.money(toMoney(entry.amount)) };
+  const body = [
+    masthead(business, wording.title, document.number, undefined),
+    overview(wording.client, client, headline, [
+      tip > 0 && { label: 'Plus a tip of', value: format.money(tip) },
+      { label: 'Date', value: format.day(entry.paidOn) },
+      entry.method !== undefined && { label: 'Method', value: METHOD_NAMES[entry.method] },
+    ]),
+    html`<p class="acknowledgement">
+      ${isolated(business.name)} ${wording.verb} ${isolated(client.name)} for ${document.kind}
+      ${isolated(document.number)}. ${entry.kind === 'payment' && 'Thank you!'}
+    </p>`,
+    sums(standingRows(statement, entry, format)),
+  ];
+  return printable(`${wording.title} ${document.number} ${entry.paidOn}`, body, settings);
+}

@@ -1,0 +1,47 @@
+import type { Day, Formatter, Statement } from '@baker/domain';
+import { isPaymentExpected, openDeposit } from './expected-payment';
+import type { Parties } from './parties';
+
+function dueWording(dueDate: Day | undefined, format: Formatter, today: Day): string {
+  if (dueDate === undefined) return 'is still to pay';
+  if (dueDate === today) return `is due today, ${format.day(dueDate)}`;
+  return `${dueDate < today ? 'was' : 'is'} due on ${format.day(dueDate)}`;
+}
+
+function request(statement: Statement, format: Formatter, today: Day): string {
+  const { document, figures, totals } = statement;
+  const subject = `${document.kind} ${document.number}`;
+  if (!isPaymentExpected(statement)) return `Nothing is due on ${subject}.`;
+
+  const deposit = openDeposit(statement);
+  const depositDue = `${format.money(deposit)} ${dueWording(document.deposit?.dueDate, format, today)}`;
+  const depositName = figures.paid > 0 ? 'remaining deposit' : 'deposit';
+  if (document.kind === 'quote') {
+    const opening = `A friendly reminder about ${subject} for ${format.money(totals.total)}`;
+    return deposit > 0
+      ? `${opening}: the ${depositName} of ${depositDue}.`
+      : `${opening}: ${format.money(figures.balance)} remains.`;
+  }
+
+  const balanceDue = `${format.money(figures.balance)} ${dueWording(document.dueDate, format, today)}`;
+  const balance = `A friendly reminder about ${subject}: the balance of ${balanceDue}.`;
+  return deposit > 0 ? `${balance} Of that, the ${depositName} of ${depositDue}.` : balance;
+}
+
+/** Plain text, for any messaging app. */
+export function reminderText(
+  { business, client, statement }: Parties,
+  format: Formatter,
+  today: Day,
+): string {
+  const { paid } = statement.figures;
+  return [
+    `Hi ${client.name},`,
+    request(statement, format, today),
+    paid > 0 && `Thank you for the ${format.money(paid)} you have already paid.`,
+    isPaymentExpected(statement) && business.howToPay && `How to pay:\n${business.howToPay}`,
+    `Best wishes,\n${business.name}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}

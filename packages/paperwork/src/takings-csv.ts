@@ -1,0 +1,32 @@
+import { type DayRange, type Formatter, METHOD_NAMES, type TakingsRow } from '@baker/domain';
+import Papa from 'papaparse';
+
+const COLUMNS = ['Date', 'Number', 'Client', 'Method', 'Amount', 'Tip', 'Refund'];
+// Quoted always, since a spreadsheet may split on commas and semicolons alike.
+const TYPED_COLUMNS = COLUMNS.map((column) => column === 'Number' || column === 'Client');
+// Papa's own pattern misses a formula that has a line break in it or a space before it.
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+// Without it, Excel reads UTF-8 as the computer's own code page.
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+
+export function takingsCsv(
+  rows: readonly TakingsRow[],
+  range: DayRange,
+  format: Formatter,
+): { fileName: string; text: string } {
+  const cells = rows.map((row) => [
+    row.paidOn,
+    row.number,
+    row.clientName,
+    METHOD_NAMES[row.method],
+    ...[row.amount, row.tip, row.refund].map(format.typedMoney),
+  ]);
+  const table = Papa.unparse([COLUMNS, ...cells], {
+    delimiter: format.decimalMark === ',' ? ';' : ',',
+    newline: LINE_END,
+    quotes: TYPED_COLUMNS,
+    escapeFormulae: FORMULA,
+  });
+  return { fileName: `Payments ${range.from} to ${range.to}.csv`, text: BYTE_ORDER_MARK + table + LINE_END };
+}
