@@ -1,0 +1,51 @@
+import { exact, type Recipe, type StockItem, stockOnHand } from '@baker/domain';
+import type { CommandContext } from '../context';
+import { readByName, readChildren, readRecord } from '../records/read';
+import { writeRecord, writeTombstone } from '../records/write';
+
+export interface StockItemDraft {
+  item: StockItem;
+  /** A fresh count. Leave it out to keep what is on hand. */
+  onHand?: string;
+}
+
+export async function saveStockItem(
+  context: CommandContext,
+  { item, onHand }: StockItemDraft,
+): Promise<void> {
+  const earlier = await readRecord(context, 'stockItems', item.id);
+  await writeRecord(context, 'stockItems', item);
+  if (onHand === undefined) return;
+  const current = stockOnHand(await readChildren(context, 'stockMoves', [item.id]));
+  if (current !== undefined && exact(current).equals(onHand) && earlier?.unit === item.unit) return;
+  await writeRecord(context, 'stockMoves', {
+    id: context.newId(),
+    stockItemId: item.id,
+    kind: 'count',
+    quantity: onHand,
+    createdAt: context.moment.now,
+  });
+}
+
+/** Deletes the item unless recipes use it, and names those that do. */
+export async function deleteStockItem(context: CommandContext, id: string): Promise<{ usedIn: string[] }> {
+  const usedIn = (await readByName(context, 'recipes'))
+    .filter((recipe) => recipe.ingredients.some((row) => row.stockItemId === id))
+    .map((recipe) => recipe.name);
+  if (usedIn.length === 0) await writeTombstone(context, 'stockItems', id);
+  return { usedIn };
+}
+
+export async function saveRecipe(context: CommandContext, recipe: Recipe): Promise<void> {
+  const ingredients = [];
+  for (const row of recipe.ingredients) {
+    // Each row names its unit, so that 500 g stays 500 g if the item is later kept in kilograms.
+    const unit = row.unit ?? (await readRecord(context, 'stockItems', row.stockItemId))?.unit;
+    ingredients.push({ ...row, unit });
+  }
+  await writeRecord(context, 'recipes', { ...recipe, ingredients });
+}
+
+export function deleteRecipe(context: CommandContext, id: string): Promise<void> {
+  return writeTombstone(context, 'recipes', id);
+}

@@ -1,0 +1,94 @@
+import {
+  checkDeletable,
+  checkEdit,
+  checkNotConverted,
+  type DocumentNumber,
+  type DocumentStep,
+  invoiceFromQuote,
+  invoiceIdFor,
+  type Money,
+  Refusal,
+  type SalesDocument,
+  type Statement,
+  statusAfter,
+} from '@baker/domain';
+import type { CommandContext } from '../context';
+import { refreshFigures } from '../records/figures-cache';
+import { takeNumber } from '../records/numbers';
+import { readRecord } from '../records/read';
+import { readSale, requireStatement, statementIn } from '../records/statements';
+import { writeRecord, writeTombstone } from '../records/write';
+
+/** What the editor owns. The number, the status and the entries are not in it, so saving cannot reset them. */
+export type DocumentDraft = Omit<
+  SalesDocument,
+  keyof DocumentNumber | 'status' | 'createdAt' | 'deletedAt' | 'sourceQuoteId'
+>;
+
+export interface DocumentSave {
+  draft: DocumentDraft;
+  /** Leaves a new or draft invoice unissued. A quote is a draft until it is shared or accepted. */
+  keepAsDraft?: boolean;
+  /** The amount that a `total-below-paid` refusal named, once the baker has agreed to it. */
+  agreedToRefund?: Money;
+}
+
+async function writeDocument(context: CommandContext, document: SalesDocument): Promise<void> {
+  await writeRecord(context, 'documents', { ...document, deletedAt: undefined });
+  await refreshFigures(context, document.id);
+}
+
+export function writeStep(
+  context: CommandContext,
+  { document }: Statement,
+  step: DocumentStep,
+): Promise<void> {
+  return writeDocument(context, { ...document, status: statusAfter(document, step) });
+}
+
+export async function saveDocument(
+  context: CommandContext,
+  { draft, keepAsDraft = false, agreedToRefund }: DocumentSave,
+): Promise<void> {
+  if (!(await readRecord(context, 'clients', draft.clientId))) throw new Refusal('client-missing');
+  const sale = await readSale(context, draft.id);
+  const before = statementIn(sale, draft.id);
+  if (!before && (await readRecord(context, 'documents', draft.id))) throw new Refusal('document-missing');
+  if (before && before.document.kind !== draft.kind) throw new Refusal('wrong-kind');
+
+  const { number, series, sequence, status, createdAt } = before?.document ?? {
+    ...(await takeNumber(context, sale.business, draft.kind)),
+    status: 'draft',
+    createdAt: context.moment.now,
+  };
+  const document = { ...before?.document, ...draft, number, series, sequence, status, createdAt };
+  if (before) checkEdit(before, document, agreedToRefund);
+  const issues = draft.kind === 'invoice' && !keepAsDraft;
+  await writeDocument(context, { ...document, status: issues ? statusAfter(document, 'issue') : status });
+}
+
+export async function stepDocument(
+  context: CommandContext,
+  { id, step }: { id: string; step: Extract<DocumentStep, 'issue' | 'accept' | 'reopen'> },
+): Promise<void> {
+  const statement = await requireStatement(context, id);
+  if (step !== 'issue') checkNotConverted(statement);
+  await writeStep(context, statement, step);
+}
+
+/** Answers with the invoice's id. Converting again finds the same invoice. */
+export async function convertQuote(context: CommandContext, quoteId: string): Promise<string> {
+  const { business, quote, invoice } = await readSale(context, quoteId);
+  if (quote?.document.id !== quoteId) throw new Refusal('document-missing');
+  if (!invoice) {
+    const number = await takeNumber(context, business, 'invoice');
+    await writeDocument(context, invoiceFromQuote(quote, business, number, context.moment));
+  }
+  return invoiceIdFor(quoteId);
+}
+
+export async function deleteDocument(context: CommandContext, id: string): Promise<void> {
+  checkDeletable(await requireStatement(context, id));
+  await writeTombstone(context, 'documents', id);
+  await refreshFigures(context, id);
+}

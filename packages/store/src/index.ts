@@ -1,0 +1,14 @@
+export { type ApiClient, ApiError, createApiClient } from './account/api-client';
+export type { BusinessDraft } from './commands/business';
+export type { ClientDraft } from './commands/clients';
+export type { StockItemDraft } from './commands/costing';
+export type { DocumentDraft } from './commands/documents';
+export type { SqliteFile, SqlValue } from './database/driver';
+export { NewerDatabaseError } from './database/migrate';
+export type { ClientAccount } from './queries/clients';
+export type { PricedRecipe, StockLevel } from './queries/costing';
+export type { Dashboard, Tally } from './queries/dashboard';
+export type { DocumentDetail, DocumentRow, DocumentSearch } from './queries/documents';
+export type { TakingsTotals } from './queries/takings';
+export { searchKey } from './records/search-key';
+export * from './store';

@@ -1,0 +1,89 @@
+import type { Business, Client, Day, DocumentKind, DocumentStatus, Statement } from '@baker/domain';
+import type { SelectQueryBuilder } from 'kysely';
+import type { QueryContext } from '../context';
+import type { DocumentFiguresTable, Tables } from '../database/tables';
+import { readRecord } from '../records/read';
+import { readSale, statementIn } from '../records/statements';
+import { clientNameOf, contains, UNKNOWN_CLIENT, ZERO } from './sql';
+
+export interface DocumentRow extends DocumentFiguresTable {
+  clientName: string;
+}
+
+function documentRows({ db }: QueryContext): SelectQueryBuilder<Tables, 'documentFigures', DocumentRow> {
+  return db
+    .selectFrom('documentFigures')
+    .selectAll()
+    .select(clientNameOf('documentFigures.clientId').as('clientName'));
+}
+
+export interface DocumentSearch {
+  kind?: DocumentKind;
+  clientId?: string;
+  status?: DocumentStatus;
+  /** Only those with a balance that was due before this day. */
+  overdueOn?: Day;
+  toRefund?: boolean;
+  /** Part of a number or of a client's name. */
+  search?: string;
+  limit: number;
+}
+
+/** Newest first. */
+export function documents(context: QueryContext, wanted: DocumentSearch): Promise<DocumentRow[]> {
+  const { kind, clientId, status, overdueOn, toRefund, search, limit } = wanted;
+  let query = documentRows(context);
+  if (kind) query = query.where('kind', '=', kind);
+  if (clientId) query = query.where('clientId', '=', clientId);
+  if (status) query = query.where('status', '=', status);
+  if (overdueOn) query = query.where('status', 'in', ['unpaid', 'partial']).where('dueDate', '<', overdueOn);
+  if (toRefund) query = query.where('toRefund', '>', ZERO);
+  if (search) {
+    const named = context.db
+      .selectFrom('records')
+      .select('id')
+      .where('type', '=', 'clients')
+      .where(contains('nameKey', search));
+    query = query.where((row) => row.or([contains('numberKey', search), row('clientId', 'in', named)]));
+  }
+  return query.orderBy('issueDate', 'desc').orderBy('createdAt', 'desc').limit(limit).execute();
+}
+
+/** Invoices with a balance, earliest due first. */
+export function openInvoices(
+  context: QueryContext,
+  { clientId, limit }: { clientId?: string; limit?: number },
+): Promise<DocumentRow[]> {
+  let query = documentRows(context).where('owed', '>', ZERO);
+  if (clientId) query = query.where('clientId', '=', clientId);
+  if (limit) query = query.limit(limit);
+  return query
+    .orderBy('dueDate', (order) => order.asc().nullsLast())
+    .orderBy('createdAt')
+    .execute();
+}
+
+export interface DocumentDetail {
+  statement: Statement;
+  business: Business;
+  client: Client;
+  /** The quote that an invoice came from, or the invoice that a quote became. */
+  partner?: Statement;
+}
+
+export async function document(context: QueryContext, id: string): Promise<DocumentDetail | null> {
+  const sale = await readSale(context, id);
+  const statement = statementIn(sale, id);
+  if (!statement) return null;
+  const { clientId, createdAt } = statement.document;
+  return {
+    statement,
+    business: sale.business,
+    client: (await readRecord(context, 'clients', clientId)) ?? {
+      id: clientId,
+      name: UNKNOWN_CLIENT,
+      createdAt,
+    },
+    partner: statement === sale.quote ? sale.invoice : sale.quote,
+  };
+}

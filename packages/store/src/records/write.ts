@@ -1,0 +1,74 @@
+import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '@baker/domain';
+import type { CommandContext } from '../context';
+import { readRecord } from './read';
+import { searchKey } from './search-key';
+
+type Fields = Record<string, unknown>;
+
+function isFields(value: unknown): value is Fields {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** A field left out keeps its value, so what a newer version added survives. `undefined` clears a field. */
+function layOver(earlier: unknown, later: unknown): unknown {
+  if (Array.isArray(earlier) && Array.isArray(later)) {
+    const earlierRows = new Map(earlier.filter(isFields).map((row) => [row.id, row]));
+    return later.map((row: unknown) =>
+      isFields(row) && row.id ? layOver(earlierRows.get(row.id), row) : row,
+    );
+  }
+  if (!isFields(earlier) || !isFields(later)) return later;
+  const changed = Object.entries(later).map(([key, value]) => [key, layOver(earlier[key], value)]);
+  return { ...earlier, ...Object.fromEntries(changed) };
+}
+
+function parentOf(record: RecordOf<RecordType>): string | null {
+  if ('documentId' in record) return record.documentId;
+  return 'stockItemId' in record ? (record.stockItemId ?? null) : null;
+}
+
+export function instantAfter(earlier: string | undefined, now: string): string {
+  return earlier === undefined || earlier < now ? now : new Date(Date.parse(earlier) + 1).toISOString();
+}
+
+/** Saves a new version of a record, stamped for sync. Saving what is already there writes nothing. */
+export async function writeRecord<Type extends RecordType>(
+  { db, moment, newId }: CommandContext,
+  type: Type,
+  given: RecordOf<Type>,
+): Promise<void> {
+  const earlier = await db
+    .selectFrom('records')
+    .select(['body', 'updatedAt', 'syncState', 'writeId', 'baseWriteId'])
+    .where('type', '=', type as RecordType)
+    .where('id', '=', given.id)
+    .executeTakeFirst();
+  const merged = layOver(earlier && JSON.parse(earlier.body), given);
+  const record: RecordOf<RecordType> = RECORD_SCHEMAS[type].parse(merged);
+  const body = JSON.stringify(layOver(merged, record));
+  if (body === earlier?.body) return;
+
+  const name = 'name' in record ? record.name : null;
+  await db
+    .replaceInto('records')
+    .values({
+      type,
+      id: record.id,
+      body,
+      name,
+      nameKey: name === null ? null : searchKey(name),
+      parentId: parentOf(record),
+      deletedAt: record.deletedAt ?? null,
+      updatedAt: instantAfter(earlier?.updatedAt, moment.now),
+      syncState: 'local',
+      writeId: newId(),
+      baseWriteId: earlier?.syncState === 'synced' ? earlier.writeId : (earlier?.baseWriteId ?? null),
+    })
+    .execute();
+}
+
+export async function writeTombstone(context: CommandContext, type: RecordType, id: string): Promise<void> {
+  const record = await readRecord(context, type, id);
+  if (record)
+    await writeRecord(context, type, { ...record, deletedAt: record.deletedAt ?? context.moment.now });
+}

@@ -1,0 +1,72 @@
+import { dayOf } from '@baker/domain';
+import * as commands from './commands';
+import type { CommandContext, QueryContext } from './context';
+import { connect, type SqliteFile } from './database/driver';
+import { migrate } from './database/migrate';
+import * as queries from './queries';
+import { instantAfter } from './records/write';
+
+type InputOf<Operation> = Operation extends (context: never, ...input: infer Input) => unknown
+  ? Input
+  : never;
+
+export type QueryName = keyof typeof queries;
+export type QueryInput<Name extends QueryName> = InputOf<(typeof queries)[Name]>;
+export type QueryResult<Name extends QueryName> = Awaited<ReturnType<(typeof queries)[Name]>>;
+
+export type CommandName = keyof typeof commands;
+export type CommandInput<Name extends CommandName> = Parameters<(typeof commands)[Name]>[1];
+export type CommandResult<Name extends CommandName> = Awaited<ReturnType<(typeof commands)[Name]>>;
+
+// The same tables of functions, typed so that TypeScript can follow a name to its input and result.
+const QUERIES = queries as {
+  [Name in QueryName]: (context: QueryContext, ...input: QueryInput<Name>) => Promise<QueryResult<Name>>;
+};
+const COMMANDS: {
+  [Name in CommandName]: (context: CommandContext, input: CommandInput<Name>) => Promise<CommandResult<Name>>;
+} = commands;
+
+/** One account's data on one phone. */
+export interface Store {
+  query: <Name extends QueryName>(name: Name, ...input: QueryInput<Name>) => Promise<QueryResult<Name>>;
+  /** Rejects with a `Refusal` when a rule says no, and then nothing has changed. */
+  run: <Name extends CommandName>(name: Name, input: CommandInput<Name>) => Promise<CommandResult<Name>>;
+  close: () => Promise<void>;
+}
+
+export interface StoreSettings {
+  file: SqliteFile;
+  accountId: string;
+  /** This phone's number series, from its sign-in. */
+  series: string;
+  clock: () => Date;
+  newId: () => string;
+}
+
+export function databaseFileName(accountId: string): string {
+  return `${accountId}.db`;
+}
+
+export async function openStore({ file, accountId, series, clock, newId }: StoreSettings): Promise<Store> {
+  const database = connect(file);
+  try {
+    await migrate(database);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+
+  let lastInstant: string | undefined;
+  return {
+    query: (name, ...input) => database.connection().execute((db) => QUERIES[name]({ db }, ...input)),
+    run: (name, input) =>
+      database.transaction().execute((db) => {
+        const now = clock();
+        // Entries of one day are listed in the order that they were made, even within a millisecond.
+        lastInstant = instantAfter(lastInstant, now.toISOString());
+        const moment = { today: dayOf(now), now: lastInstant };
+        return COMMANDS[name]({ db, accountId, series, moment, newId }, input);
+      }),
+    close: () => database.destroy(),
+  };
+}

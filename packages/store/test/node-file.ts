@@ -1,0 +1,18 @@
+import BetterSqlite from 'better-sqlite3';
+
+/** Real SQLite in Node, behind the interface that the app fills with expo-sqlite. */
+export function openNodeFile(path = ':memory:') {
+  const sqlite = new BetterSqlite(path);
+  return {
+    sqlite,
+    async all(sql, parameters) {
+      const statement = sqlite.prepare(sql);
+      if (statement.reader) return statement.all(parameters);
+      statement.run(parameters);
+      return [];
+    },
+    async close() {
+      sqlite.close();
+    },
+  };
+}
