@@ -66,7 +66,11 @@ export function receiptPrintable(
 
   const wording = WORDING[entry.kind];
   const tip = toMoney(entry.tip);
-  const headline = { label: wording.amount, figure: format.money(toMoney(entry.amount)) };
+  const headline = {
+    label: wording.amount,
+    figure: format.money(toMoney(entry.amount)),
+    remark: entry.kind === 'payment' ? 'Thank you!' : undefined,
+  };
   const body = [
     masthead(business, wording.title, document.number, undefined),
     overview(wording.client, client, headline, [
@@ -76,7 +80,7 @@ export function receiptPrintable(
     ]),
     html`<p class="acknowledgement">
       ${isolated(business.name)} ${wording.verb} ${isolated(client.name)} for ${document.kind}
-      ${isolated(document.number)}. ${entry.kind === 'payment' && 'Thank you!'}
+      ${isolated(document.number)}.
     </p>`,
     sums(standingRows(statement, entry, format)),
   ];

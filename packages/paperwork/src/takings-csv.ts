@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 const COLUMNS = ['Date', 'Number', 'Client', 'Method', 'Amount', 'Tip', 'Refund'];
 // Quoted always, since a spreadsheet may split on commas and semicolons alike.
-const TYPED_COLUMNS = COLUMNS.map((column) => column === 'Number' || column === 'Client');
+const IS_TYPED = COLUMNS.map((column) => column === 'Number' || column === 'Client');
 // Papa's own pattern misses a formula that has a line break in it or a space before it.
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
 // Without it, Excel reads UTF-8 as the computer's own code page.
@@ -22,11 +22,13 @@ export function takingsCsv(
     METHOD_NAMES[row.method],
     ...[row.amount, row.tip, row.refund].map(format.typedMoney),
   ]);
-  const table = Papa.unparse([COLUMNS, ...cells], {
-    delimiter: format.decimalMark === ',' ? ';' : ',',
+  const delimiter = format.decimalMark === ',' ? ';' : ',';
+  const table = Papa.unparse(cells, {
+    delimiter,
     newline: LINE_END,
-    quotes: TYPED_COLUMNS,
+    quotes: IS_TYPED,
     escapeFormulae: FORMULA,
   });
-  return { fileName: `Payments ${range.from} to ${range.to}.csv`, text: BYTE_ORDER_MARK + table + LINE_END };
+  const lines = [COLUMNS.join(delimiter), table].filter(Boolean).map((line) => line + LINE_END);
+  return { fileName: `Payments ${range.from} to ${range.to}.csv`, text: BYTE_ORDER_MARK + lines.join('') };
 }

@@ -1,4 +1,4 @@
-import type { Day, Formatter, SalesDocument } from '@baker/domain';
+import type { Day, Formatter, Statement } from '@baker/domain';
 import { isPaymentExpected } from '../expected-payment';
 import { html } from '../page/html';
 import { type Fact, type Facts, masthead, overview, passage } from '../page/parts';
@@ -13,13 +13,12 @@ const WORDING = {
   quote: { title: 'Quote', client: 'Prepared for' },
 } as const;
 
-function dates(document: SalesDocument, format: Formatter): Facts {
+function dates({ document, ledger }: Statement, format: Formatter): Facts {
   const dated = (label: string, day: Day | undefined): Fact | false =>
     day !== undefined && { label, value: format.day(day) };
-  return [
-    dated('Issued', document.issueDate),
-    document.kind === 'invoice' ? dated('Due', document.dueDate) : dated('Valid until', document.validUntil),
-  ];
+  const deadline =
+    document.kind === 'invoice' ? dated('Due', document.dueDate) : dated('Valid until', document.validUntil);
+  return [dated('Issued', document.issueDate), !ledger.cancelled && deadline];
 }
 
 /** A quote or an invoice. */
@@ -37,7 +36,7 @@ export function documentPrintable(
   ];
   const body = [
     masthead(business, wording.title, document.number, markOf(statement, today)),
-    overview(wording.client, client, headlineOf(statement, format), dates(document, format)),
+    overview(wording.client, client, headlineOf(statement, format), dates(statement, format)),
     charges(statement, format),
     payments(statement, format),
     html`<div class="passages">${passages}</div>`,

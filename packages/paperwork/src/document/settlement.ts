@@ -41,15 +41,14 @@ function cancelledRows({ figures }: Statement, format: Formatter): Facts {
 
 function quoteRows(statement: Statement, format: Formatter): Facts {
   const { document, figures, status } = statement;
+  const { deposit } = document;
+  const name = deposit ? shareLabel('Deposit', deposit.type, deposit.value, format) : 'Deposit';
+  if (figures.payments === 0) return [depositDueRow(statement, name, format)];
   return [
-    document.deposit !== undefined &&
-      figures.depositAsked > 0 && {
-        label: shareLabel('Deposit', document.deposit.type, document.deposit.value, format),
-        value: format.money(figures.depositAsked),
-      },
+    figures.depositAsked > 0 && { label: name, value: format.money(figures.depositAsked) },
     ...creditRows(figures, 'Received', format),
-    depositDueRow(statement, 'To confirm', format),
-    figures.payments > 0 && status !== 'converted' && outcomeRow(figures, 'Remaining', format),
+    status !== 'converted' && outcomeRow(figures, 'Remaining on this quote', format),
+    depositDueRow(statement, 'Rest of deposit', format),
   ];
 }
 

@@ -73,7 +73,7 @@ export function overview(clientHeading: string, client: Client, headline: Headli
     <section class="headline">
       <h2>${headline.label}</h2>
       <p class="figure">${isolated(headline.figure)}</p>
-      ${headline.remark && html`<p>${headline.remark}</p>`} ${factList('facts', facts)}
+      ${headline.remark && html`<p class="remark">${headline.remark}</p>`} ${factList('facts', facts)}
     </section>
   </div>`;
 }

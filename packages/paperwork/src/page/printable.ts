@@ -35,7 +35,7 @@ export function printable(name: string, body: Content, { format, paper, today }:
       <body>
         <main>
           ${body}
-          <p class="as-of">Figures as of <bdi>${format.day(today)}</bdi></p>
+          <p class="prepared">Prepared on <bdi>${format.day(today)}</bdi></p>
         </main>
       </body>
     </html>`;

@@ -11,7 +11,7 @@ export const STYLES = html`<style>
     --bad: #7a4538;
     --serif: ui-serif, Georgia, 'Noto Serif', 'Liberation Serif', serif;
     font:
-      13px/1.4 system-ui,
+      12.5px/1.4 system-ui,
       -apple-system,
       Roboto,
       'Segoe UI',
@@ -49,7 +49,7 @@ export const STYLES = html`<style>
     unicode-bidi: plaintext;
   }
   .quiet,
-  .as-of {
+  .prepared {
     color: var(--second);
   }
   .name {
@@ -128,6 +128,9 @@ export const STYLES = html`<style>
     line-height: 1.15;
     overflow-wrap: anywhere;
   }
+  .remark {
+    margin-bottom: 0.4rem;
+  }
   dl > div {
     display: flex;
     justify-content: space-between;
@@ -185,7 +188,7 @@ export const STYLES = html`<style>
   .sums > div {
     padding: 0.15rem 0;
   }
-  .sums dd {
+  .sums bdi {
     white-space: nowrap;
   }
   .sums > .result {
@@ -219,9 +222,8 @@ export const STYLES = html`<style>
   }
   .passages > section {
     margin-top: 0.8rem;
-    break-inside: avoid;
   }
-  .as-of {
+  .prepared {
     margin-top: 1rem;
     font-size: 0.85rem;
     break-before: avoid;
@@ -249,6 +251,9 @@ export const STYLES = html`<style>
     .business,
     h1 {
       font-size: 1.6rem;
+    }
+    .figure {
+      font-size: min(1.9rem, 7.4vw);
     }
     .title {
       display: flex;
