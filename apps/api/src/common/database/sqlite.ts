@@ -1,0 +1,29 @@
+import Sqlite from 'better-sqlite3';
+import { type Dialect, type DialectAdapter, SqliteAdapter, SqliteDialect } from 'kysely';
+import { dataFile } from '../data-folder';
+
+// SQLite can roll back a schema change, but Kysely assumes not, so a crash would leave half a migration.
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class AtomicMigrationDialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new AtomicMigrationAdapter();
+  }
+}
+
+function openFile(dataDir: string): Sqlite.Database {
+  const file = new Sqlite(dataFile(dataDir, 'api.sqlite'));
+  file.pragma('journal_mode = WAL');
+  // A write that was answered must survive a power cut.
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  return file;
+}
+
+export function sqliteDialect(dataDir: string): Dialect {
+  return new AtomicMigrationDialect({ database: () => Promise.resolve(openFile(dataDir)) });
+}

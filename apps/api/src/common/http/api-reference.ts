@@ -1,0 +1,28 @@
+import { apiErrorSchema } from '@baker/domain';
+import { applyDecorators, type INestApplication } from '@nestjs/common';
+import { ApiResponse, DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { type FailureCode, FAILURES } from './failures';
+
+export function serveApiReference(app: INestApplication): void {
+  const outline = new DocumentBuilder()
+    .setTitle('Home baker API')
+    .setDescription('Accounts and sign-ins for the phone app. Every error is `{ code, message }`.')
+    .addBearerAuth()
+    .build();
+  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, outline), {
+    customSiteTitle: outline.info.title,
+  });
+}
+
+/** Lists a call's errors in the reference. */
+export function MayFailWith(...codes: FailureCode[]): MethodDecorator {
+  return applyDecorators(
+    ...codes.map((code) =>
+      ApiResponse({
+        status: FAILURES[code].status,
+        description: `\`${code}\`: ${FAILURES[code].message}`,
+        standardSchema: apiErrorSchema,
+      }),
+    ),
+  );
+}

@@ -1,0 +1,105 @@
+import type { Account, SignIn } from '@baker/domain';
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import { Database, type Work } from '../../common/database/database';
+import { Failure } from '../../common/http/failures';
+import { AccessTokens } from './access-tokens';
+import { claimSeries } from './number-series';
+import { fingerprint, issueRefreshToken, rotateRefreshToken } from './refresh-tokens';
+
+const IDLE_LIFETIME_MS = 365 * 24 * 60 * 60 * 1000;
+
+interface OpenSignIn {
+  id: string;
+  account: Account;
+  deviceId: string | null;
+}
+
+const now = (): string => new Date().toISOString();
+const nextExpiry = (): string => new Date(Date.now() + IDLE_LIFETIME_MS).toISOString();
+
+/** A sign-in runs from a login until its logout, or until it has gone a year without a refresh. */
+@Injectable()
+export class SignInsService {
+  constructor(
+    private readonly database: Database,
+    private readonly accessTokens: AccessTokens,
+  ) {}
+
+  start(account: Account, deviceId: string | null = null): Promise<SignIn> {
+    const id = randomUUID();
+    return this.database.withAccountLock(account.id, async (work) => {
+      await work
+        .deleteFrom('sign_ins')
+        .where('account_id', '=', account.id)
+        .where('expires_at', '<=', now())
+        .execute();
+      await work
+        .insertInto('sign_ins')
+        .values({ id, account_id: account.id, device_id: deviceId, expires_at: nextExpiry() })
+        .execute();
+      return this.answer(work, { id, account, deviceId }, await issueRefreshToken(work, id));
+    });
+  }
+
+  async renew(refreshToken: string): Promise<SignIn> {
+    const signIn = await this.findByRefreshToken(refreshToken);
+    if (!signIn) throw new Failure('signed_out');
+    return this.database.withAccountLock(signIn.account.id, async (work) => {
+      // The token may have been retired while this call waited for the lock.
+      const successor = await rotateRefreshToken(work, refreshToken);
+      if (successor === undefined) throw new Failure('signed_out');
+      await work
+        .updateTable('sign_ins')
+        .set({ expires_at: nextExpiry() })
+        .where('id', '=', signIn.id)
+        .execute();
+      return this.answer(work, signIn, successor);
+    });
+  }
+
+  async end(refreshToken: string): Promise<void> {
+    const signIn = await this.findByRefreshToken(refreshToken);
+    if (!signIn) return;
+    await this.database.withAccountLock(signIn.account.id, (work) =>
+      work.deleteFrom('sign_ins').where('id', '=', signIn.id).execute(),
+    );
+  }
+
+  /** Asks the database on every call, so that an access token dies with its sign-in. */
+  async ownerOf(accessToken: string): Promise<Account> {
+    const account = await this.database
+      .selectFrom('sign_ins')
+      .innerJoin('accounts', 'accounts.id', 'sign_ins.account_id')
+      .select(['accounts.id', 'accounts.email'])
+      .where('sign_ins.id', '=', this.accessTokens.signInIdOf(accessToken))
+      .executeTakeFirst();
+    if (!account) throw new Failure('invalid_token');
+    return account;
+  }
+
+  private async findByRefreshToken(refreshToken: string): Promise<OpenSignIn | undefined> {
+    const row = await this.database
+      .selectFrom('refresh_tokens')
+      .innerJoin('sign_ins', 'sign_ins.id', 'refresh_tokens.sign_in_id')
+      .innerJoin('accounts', 'accounts.id', 'sign_ins.account_id')
+      .select(['sign_ins.id', 'device_id', 'account_id', 'email'])
+      .where('hash', '=', fingerprint(refreshToken))
+      .where('expires_at', '>', now())
+      .executeTakeFirst();
+    return row && { id: row.id, account: { id: row.account_id, email: row.email }, deviceId: row.device_id };
+  }
+
+  private async answer(
+    work: Work,
+    { id, account, deviceId }: OpenSignIn,
+    refreshToken: string,
+  ): Promise<SignIn> {
+    return {
+      accessToken: this.accessTokens.issue(account.id, id),
+      refreshToken,
+      account,
+      series: deviceId === null ? null : await claimSeries(work, account.id, deviceId),
+    };
+  }
+}
