@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { migrate } from '../src/common/database/migrate';
+import { openApp } from './open-app';
+import { administerPostgres, POSTGRES } from './storage';
+
+test('a database from a newer version is refused', async () => {
+  const { database, storage } = await openApp();
+  await sql`insert into kysely_migration values ('9999-later', '2100-01-01T00:00:00.000Z')`.execute(database);
+
+  await expect(openApp(storage)).rejects.toThrow('a newer version of the API has changed it (9999-later)');
+});
+
+test('a migration that fails part-way changes nothing', async () => {
+  const { database } = await openApp();
+  for (const table of ['refresh_tokens', 'sign_ins', 'devices', 'accounts', 'kysely_migration']) {
+    await database.schema.dropTable(table).execute();
+  }
+  await database.schema.createTable('sign_ins').addColumn('in_the_way', 'text').execute();
+
+  await expect(migrate(database)).rejects.toThrow('already exists');
+  expect((await database.introspection.getTables()).map(({ name }) => name)).toEqual(['sign_ins']);
+});
+
+if (POSTGRES) {
+  test('the API outlives a PostgreSQL outage, and reports it at /health', async () => {
+    const api = await openApp();
+    const signIn = await api.signedUp();
+    const name = new URL(api.storage.DATABASE_URL).pathname.slice(1);
+
+    await administerPostgres(`alter database ${name} allow_connections false`);
+    await administerPostgres(
+      `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+    );
+
+    expect(await api.http.get('/health')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+    // A 401 here would sign the baker out.
+    expect((await api.account(signIn)).status).toBe(500);
+    expect((await api.refresh(signIn)).status).toBe(500);
+
+    await administerPostgres(`alter database ${name} allow_connections true`);
+    expect((await api.account(await api.refreshed(signIn))).status).toBe(200);
+  });
+} else {
+  test('SQLite writes ahead and syncs every commit to disk', async () => {
+    const { database } = await openApp();
+    const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(database);
+
+    expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
+  });
+}
