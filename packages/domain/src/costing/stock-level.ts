@@ -5,7 +5,7 @@ import type { StockItem, StockMove } from '../records/stock';
 export function stockOnHand(moves: readonly StockMove[]): string | undefined {
   const inOrder = moves
     .filter((move) => move.deletedAt === undefined)
-    .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1));
   if (inOrder.length === 0) return undefined;
   const level = inOrder.reduce(
     (sum, move) => (move.kind === 'count' ? exact(move.quantity) : sum.add(move.quantity)),

@@ -27,7 +27,9 @@ export type LedgerAction =
   | { do: 'remove' | 'restore'; id: string };
 
 function checkedDetails(given: Handover & { tip?: Money }, ledger: Ledger, { today }: Moment): EntryDetails {
-  const { amount, tip = 0, paidOn, method, note } = given;
+  const { amount, tip = 0, paidOn, method } = given;
+  // As it will be stored, so that saving a payment unchanged adds nothing to its history.
+  const note = given.note?.trim() || undefined;
   if (amount <= 0 || tip < 0) throw new Refusal('not-positive');
   if ([amount, tip].some((part) => roundMoney(exactMoney(part), ledger.currency) !== part)) {
     throw new Refusal('whole-units-only');
@@ -125,6 +127,9 @@ function restore(ledger: Ledger, id: string, moment: Moment): Entry[] {
   const entry = existingEntry(ledger, id);
   const removedAt = entry.deletedAt;
   if (removedAt === undefined) return [];
+  if (ledger.entries.some((other) => other.id === entry.refundId && !counts(other))) {
+    throw new Refusal('refund-removed');
+  }
   const lastChange = (other: Entry): string => other.history.at(-1)?.at ?? other.createdAt;
   // A plain Undo always brings back what was there. After other entries it must fit like a new one.
   const isUndo = ledger.entries.every((other) => !counts(other) || lastChange(other) <= removedAt);

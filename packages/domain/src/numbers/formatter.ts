@@ -51,7 +51,8 @@ export function createFormatter(locale: string, currency: string): Formatter {
     decimalMark,
     currencySign: currencyWriter(0, 0)
       .format(0)
-      .replace(/[\p{Nd}\p{Cf}\s]/gu, ''),
+      .replace(/[\p{Nd}\p{Cf}]/gu, '')
+      .trim(),
     // Phones format numbers only. Fifteen digits survive that trip unchanged.
     money: (amount) => amounts.format(Number(moneyText(amount))),
     finePrice: (text) => finePrices.format(Number(text)),

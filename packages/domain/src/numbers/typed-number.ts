@@ -20,8 +20,8 @@ const EXAMPLES: Record<NumberKind, string> = {
   percent: '12.5',
   whole: '12',
 };
-// Arabic-Indic, Persian and full-width digits. Each run ends on a code point whose last hex digit is 9.
-const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+// The zeros of Arabic-Indic, Persian, Devanagari, Bengali, Thai, Burmese and full-width digits.
+const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
 // The cent sign is left out: 50¢ is not 50.00.
 const CURRENCY_SIGN = /^[a-z]{0,2}(?!¢)\p{Sc}|(?!¢)\p{Sc}$/u;
 const GROUPED = /^[1-9]\d{0,2}( \d{3})+$|^[1-9]\d?( \d{2})+ \d{3}$/;
@@ -31,10 +31,17 @@ function refuse(message: string): TypedNumber {
   return { ok: false, message };
 }
 
+function westernDigit(digit: string): string {
+  const code = digit.charCodeAt(0);
+  const zero = OTHER_ZEROS.find((first) => code >= first && code <= first + 9);
+  return zero === undefined ? digit : String(code - zero);
+}
+
 function normalise(text: string): string {
   return text
     .replace(/\p{Cf}/gu, '')
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\p{Nd}/gu, westernDigit)
+    .replace(/[．，／％]/g, (fullWidth) => fullWidth.normalize('NFKD'))
     .replace(/[¼-¾⅐-⅞]/g, (glyph) => ` ${glyph.normalize('NFKD')}`)
     .replace(/⁄/g, '/')
     .replace(/[\s'’٬]+/g, ' ')
@@ -45,7 +52,7 @@ function normalise(text: string): string {
 function withoutSign(text: string, kind: NumberKind, habits: Habits): string {
   if (kind === 'percent') return text.replace(/^[%٪]|[%٪]$/, '').trim();
   if (kind !== 'money' && kind !== 'price') return text;
-  for (const word of [habits.currency.toLowerCase(), habits.currencySign.toLowerCase()]) {
+  for (const word of [habits.currency, habits.currencySign].map(normalise)) {
     // "kr.50" is fifty kroner, so a dot that ends a lettered sign goes with the sign.
     if (text.startsWith(word))
       return text.slice(word.length).replace(/[a-z]$/.test(word) ? /^\.? ?/ : /^ /, '');

@@ -10,7 +10,7 @@ export const lineItemSchema = z.object({
   /** What one cost to make when the line was added. */
   unitCost: field.money.optional(),
   photoKey: field.id.optional(),
-  productKey: field.shortText.optional(),
+  productKey: field.shortText.max(field.LIMITS.name).optional(),
 });
 export type LineItem = z.infer<typeof lineItemSchema>;
 

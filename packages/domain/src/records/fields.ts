@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { exact } from '../numbers/exact';
 
-/** Forms and records share these, and together they keep a record well under the 256 KB that sync accepts. */
+/** Forms and records share these, and together they keep a record under the 256 KB that sync accepts. */
 export const LIMITS = {
   name: 120,
   shortText: 500,
   longText: 4000,
-  rows: 100,
+  rows: 80,
   marginPct: 500,
   termsDays: 365,
   servings: 100_000,
+  /** Of a record's JSON, leaving room for its version stamp. */
+  recordBytes: 255_000,
 } as const;
 
 function text(max: number): z.ZodString {
