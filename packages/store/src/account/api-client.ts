@@ -65,25 +65,36 @@ export function createApiClient(baseUrl: string, timeoutMs: number = TIMEOUT_MS)
     return call(path, { method: 'POST', headers, body: JSON.stringify(body) }, schema);
   }
 
+  async function checkOrRefresh(signIn: SignIn): Promise<SignIn | null> {
+    try {
+      await call('/account', { headers: { authorization: `Bearer ${signIn.accessToken}` } }, accountSchema);
+      return signIn;
+    } catch (error) {
+      if (!isUnauthorised(error)) throw error;
+    }
+    try {
+      return await post('/auth/refresh', { refreshToken: signIn.refreshToken }, signInSchema);
+    } catch (error) {
+      if (isUnauthorised(error)) return null;
+      throw error;
+    }
+  }
+
+  // Two refreshes of one token would each get a successor, and only one of those can be kept.
+  const underWay = new Map<string, Promise<SignIn | null>>();
+
   return {
     signUp: (credentials) => post('/auth/signup', credentials, signInSchema),
     logIn: (credentials) => post('/auth/login', credentials, signInSchema),
     async logOut({ refreshToken }) {
       await post('/auth/logout', { refreshToken }, z.unknown());
     },
-    async confirm(signIn) {
-      try {
-        await call('/account', { headers: { authorization: `Bearer ${signIn.accessToken}` } }, accountSchema);
-        return signIn;
-      } catch (error) {
-        if (!isUnauthorised(error)) throw error;
-      }
-      try {
-        return await post('/auth/refresh', { refreshToken: signIn.refreshToken }, signInSchema);
-      } catch (error) {
-        if (isUnauthorised(error)) return null;
-        throw error;
-      }
+    confirm(signIn) {
+      const { refreshToken } = signIn;
+      const answer =
+        underWay.get(refreshToken) ?? checkOrRefresh(signIn).finally(() => underWay.delete(refreshToken));
+      underWay.set(refreshToken, answer);
+      return answer;
     },
   };
 }

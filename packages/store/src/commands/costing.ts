@@ -1,12 +1,33 @@
 import { exact, type Recipe, type StockItem, stockOnHand } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { readByName, readChildren, readRecord } from '../records/read';
-import { writeRecord, writeTombstone } from '../records/write';
+import { refreshStockLevel } from '../records/stock-cache';
+import { instantAfter, writeRecord, writeTombstone } from '../records/write';
 
 export interface StockItemDraft {
   item: StockItem;
   /** A fresh count. Leave it out to keep what is on hand. */
   onHand?: string;
+}
+
+async function writeCount(
+  context: CommandContext,
+  stockItemId: string,
+  quantity: string,
+  unitChanged: boolean,
+): Promise<void> {
+  const moves = await readChildren(context, 'stockMoves', [stockItemId]);
+  const current = stockOnHand(moves);
+  if (current !== undefined && exact(current).equals(quantity) && !unitChanged) return;
+  // After every move that the baker has seen, or a clock put back would bury the count.
+  const createdAt = moves.reduce((latest, move) => instantAfter(move.createdAt, latest), context.moment.now);
+  await writeRecord(context, 'stockMoves', {
+    id: context.newId(),
+    stockItemId,
+    kind: 'count',
+    quantity,
+    createdAt,
+  });
 }
 
 export async function saveStockItem(
@@ -15,16 +36,8 @@ export async function saveStockItem(
 ): Promise<void> {
   const earlier = await readRecord(context, 'stockItems', item.id);
   await writeRecord(context, 'stockItems', item);
-  if (onHand === undefined) return;
-  const current = stockOnHand(await readChildren(context, 'stockMoves', [item.id]));
-  if (current !== undefined && exact(current).equals(onHand) && earlier?.unit === item.unit) return;
-  await writeRecord(context, 'stockMoves', {
-    id: context.newId(),
-    stockItemId: item.id,
-    kind: 'count',
-    quantity: onHand,
-    createdAt: context.moment.now,
-  });
+  if (onHand !== undefined) await writeCount(context, item.id, onHand, earlier?.unit !== item.unit);
+  await refreshStockLevel(context, item.id);
 }
 
 /** Deletes the item unless recipes use it, and names those that do. */
@@ -32,7 +45,9 @@ export async function deleteStockItem(context: CommandContext, id: string): Prom
   const usedIn = (await readByName(context, 'recipes'))
     .filter((recipe) => recipe.ingredients.some((row) => row.stockItemId === id))
     .map((recipe) => recipe.name);
-  if (usedIn.length === 0) await writeTombstone(context, 'stockItems', id);
+  if (usedIn.length > 0) return { usedIn };
+  await writeTombstone(context, 'stockItems', id);
+  await refreshStockLevel(context, id);
   return { usedIn };
 }
 

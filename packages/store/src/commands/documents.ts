@@ -82,7 +82,9 @@ export async function convertQuote(context: CommandContext, quoteId: string): Pr
   if (quote?.document.id !== quoteId) throw new Refusal('document-missing');
   if (!invoice) {
     const number = await takeNumber(context, business, 'invoice');
-    await writeDocument(context, invoiceFromQuote(quote, business, number, context.moment));
+    const document = invoiceFromQuote(quote, business, number, context.moment);
+    await writeRecord(context, 'documents', document, { afresh: true });
+    await refreshFigures(context, document.id);
   }
   return invoiceIdFor(quoteId);
 }

@@ -54,7 +54,7 @@ function queuedDriver(file: SqliteFile): Driver {
     commitTransaction: () => run('commit'),
     // On a full disk SQLite has already rolled back, and the first error is the one to report.
     rollbackTransaction: () => run('rollback').catch(() => undefined),
-    destroy: () => lastInQueue.then(file.close),
+    destroy: () => lastInQueue.then(() => file.close()),
   };
 }
 

@@ -16,7 +16,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       primary key (type, id)
     ) strict`,
     'create index recordsByParent on records (type, parentId) where parentId is not null',
-    'create index recordsByName on records (type, nameKey) where nameKey is not null',
+    'create index recordsByName on records (type, nameKey, deletedAt, id, name) where nameKey is not null',
     `create table numberSeries (
       kind text not null,
       series text not null,
@@ -41,11 +41,12 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       depositDue integer not null,
       depositDueDate text
     ) strict`,
-    'create index documentsByKind on documentFigures (kind, issueDate, createdAt)',
+    'create index documentsByKind on documentFigures (kind, issueDate, createdAt, numberKey, clientId)',
     'create index documentsByStatus on documentFigures (kind, status, issueDate, createdAt)',
     'create index documentsByClient on documentFigures (clientId, issueDate, createdAt)',
     'create index documentsOwed on documentFigures (dueDate, createdAt, owed) where owed > 0',
-    'create index documentsToRefund on documentFigures (issueDate, createdAt) where toRefund > 0',
+    'create index documentsOwedByKind on documentFigures (kind, issueDate, createdAt) where owed > 0',
+    'create index documentsToRefund on documentFigures (kind, issueDate, createdAt) where toRefund > 0',
     `create table takings (
       entryId text primary key,
       documentId text not null,
@@ -57,7 +58,13 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       refund integer not null
     ) strict`,
     'create index takingsByDocument on takings (documentId)',
-    'create index takingsByDay on takings (paidOn, createdAt)',
+    'create index takingsByDay on takings (paidOn, createdAt, amount, tip, refund)',
     'create index paymentsByRecency on takings (createdAt) where amount > 0',
+    `create table stockLevels (
+      id text primary key,
+      onHand text,
+      low integer not null
+    ) strict`,
+    'create index stockByLowness on stockLevels (low)',
   ],
 ];

@@ -62,9 +62,17 @@ export interface TakingsTable {
   refund: Money;
 }
 
+/** The same kind of cache, of the stock items that are not deleted. */
+export interface StockLevelsTable {
+  id: string;
+  onHand: string | null;
+  low: 0 | 1;
+}
+
 export interface Tables {
   records: RecordsTable;
   numberSeries: NumberSeriesTable;
   documentFigures: DocumentFiguresTable;
   takings: TakingsTable;
+  stockLevels: StockLevelsTable;
 }

@@ -4,7 +4,6 @@ import {
   type Recipe,
   type RecipePricing,
   type StockItem,
-  type StockMove,
   stockOnHand,
 } from '@baker/domain';
 import type { QueryContext } from '../context';
@@ -16,32 +15,33 @@ export interface StockLevel {
   low: boolean;
 }
 
-async function levelsOf(context: QueryContext, items: readonly StockItem[]): Promise<StockLevel[]> {
-  const moves = new Map(items.map((item): [string, StockMove[]] => [item.id, []]));
-  for (const move of await readChildren(context, 'stockMoves', [...moves.keys()])) {
-    moves.get(move.stockItemId)?.push(move);
-  }
-  return items.map((item) => {
-    const onHand = stockOnHand(moves.get(item.id) ?? []);
-    return { item, onHand, low: isLowStock(item, onHand) };
-  });
-}
-
 export function stockItems(context: QueryContext): Promise<StockItem[]> {
   return readByName(context, 'stockItems');
 }
 
 export async function stockLevels(context: QueryContext): Promise<StockLevel[]> {
-  return levelsOf(context, await stockItems(context));
+  const rows = await context.db.selectFrom('stockLevels').selectAll().execute();
+  const cached = new Map(rows.map((row) => [row.id, row]));
+  return (await stockItems(context)).map((item) => {
+    const level = cached.get(item.id);
+    return { item, onHand: level?.onHand ?? undefined, low: level?.low === 1 };
+  });
 }
 
 export async function stockLevel(context: QueryContext, id: string): Promise<StockLevel | null> {
   const item = await readRecord(context, 'stockItems', id);
-  return (await levelsOf(context, item ? [item] : []))[0] ?? null;
+  if (!item) return null;
+  const onHand = stockOnHand(await readChildren(context, 'stockMoves', [id]));
+  return { item, onHand, low: isLowStock(item, onHand) };
 }
 
-export async function lowStockCount(context: QueryContext): Promise<number> {
-  return (await stockLevels(context)).filter(({ low }) => low).length;
+export async function lowStockCount({ db }: QueryContext): Promise<number> {
+  const { count } = await db
+    .selectFrom('stockLevels')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('low', '=', 1)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 export interface PricedRecipe {

@@ -36,13 +36,14 @@ export function documents(context: QueryContext, wanted: DocumentSearch): Promis
   if (kind) query = query.where('kind', '=', kind);
   if (clientId) query = query.where('clientId', '=', clientId);
   if (status) query = query.where('status', '=', status);
-  if (overdueOn) query = query.where('status', 'in', ['unpaid', 'partial']).where('dueDate', '<', overdueOn);
+  if (overdueOn) query = query.where('owed', '>', ZERO).where('dueDate', '<', overdueOn);
   if (toRefund) query = query.where('toRefund', '>', ZERO);
   if (search) {
     const named = context.db
       .selectFrom('records')
       .select('id')
       .where('type', '=', 'clients')
+      .where('nameKey', 'is not', null)
       .where(contains('nameKey', search));
     query = query.where((row) => row.or([contains('numberKey', search), row('clientId', 'in', named)]));
   }

@@ -14,7 +14,7 @@ export async function readRecord<Type extends RecordType>(
   const rows = await db
     .selectFrom('records')
     .select('body')
-    .where('type', '=', type as RecordType)
+    .where('type', '=', type)
     .where('id', '=', id)
     .execute();
   return parseBodies<Type>(rows)[0];
@@ -29,7 +29,7 @@ export async function readChildren<Type extends RecordType>(
     await db
       .selectFrom('records')
       .select('body')
-      .where('type', '=', type as RecordType)
+      .where('type', '=', type)
       .where('parentId', 'in', parentIds)
       .execute(),
   );
@@ -44,7 +44,7 @@ export async function readByName<Type extends RecordType>(
     await db
       .selectFrom('records')
       .select('body')
-      .where('type', '=', type as RecordType)
+      .where('type', '=', type)
       .where('nameKey', 'is not', null)
       .where('deletedAt', 'is', null)
       .orderBy('nameKey')

@@ -30,10 +30,7 @@ export async function readSale(context: QueryContext, documentId: string): Promi
   const pair = [document, partner].filter((found) => found !== undefined);
   const invoice = pair.find((found) => found.kind === 'invoice' && isVisible(found, entries));
   const converted = invoice !== undefined;
-  const quote = pair.find(
-    (found) =>
-      found.kind === 'quote' && (converted ? found.deletedAt === undefined : isVisible(found, entries)),
-  );
+  const quote = pair.find((found) => found.kind === 'quote' && isVisible(found, entries));
   const describe = (shown: SalesDocument, own: readonly Entry[]): Statement =>
     statementOf({ document: shown, entries: own, converted, currency: business.currency });
   return {

@@ -1,4 +1,4 @@
-import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '@baker/domain';
+import { field, RECORD_SCHEMAS, type RecordOf, type RecordType, Refusal } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { readRecord } from './read';
 import { searchKey } from './search-key';
@@ -13,8 +13,9 @@ function isFields(value: unknown): value is Fields {
 function layOver(earlier: unknown, later: unknown): unknown {
   if (Array.isArray(earlier) && Array.isArray(later)) {
     const earlierRows = new Map(earlier.filter(isFields).map((row) => [row.id, row]));
-    return later.map((row: unknown) =>
-      isFields(row) && row.id ? layOver(earlierRows.get(row.id), row) : row,
+    // Rows without an id, such as a payment's history, are only ever appended, so they match by position.
+    return later.map((row: unknown, index) =>
+      layOver(isFields(row) && row.id ? earlierRows.get(row.id) : earlier[index], row),
     );
   }
   if (!isFields(earlier) || !isFields(later)) return later;
@@ -28,25 +29,31 @@ function parentOf(record: RecordOf<RecordType>): string | null {
 }
 
 export function instantAfter(earlier: string | undefined, now: string): string {
-  return earlier === undefined || earlier < now ? now : new Date(Date.parse(earlier) + 1).toISOString();
+  if (earlier === undefined) return now;
+  return new Date(Math.max(Date.parse(earlier) + 1, Date.parse(now))).toISOString();
 }
 
-/** Saves a new version of a record, stamped for sync. Saving what is already there writes nothing. */
+/**
+ * Saves a new version of a record, stamped for sync. Saving what is already there writes nothing.
+ * `afresh` keeps none of the earlier version's fields, for a new record that takes a deleted one's id.
+ */
 export async function writeRecord<Type extends RecordType>(
   { db, moment, newId }: CommandContext,
   type: Type,
   given: RecordOf<Type>,
+  { afresh = false }: { afresh?: boolean } = {},
 ): Promise<void> {
   const earlier = await db
     .selectFrom('records')
     .select(['body', 'updatedAt', 'syncState', 'writeId', 'baseWriteId'])
-    .where('type', '=', type as RecordType)
+    .where('type', '=', type)
     .where('id', '=', given.id)
     .executeTakeFirst();
-  const merged = layOver(earlier && JSON.parse(earlier.body), given);
+  const merged = earlier && !afresh ? layOver(JSON.parse(earlier.body), given) : given;
   const record: RecordOf<RecordType> = RECORD_SCHEMAS[type].parse(merged);
   const body = JSON.stringify(layOver(merged, record));
   if (body === earlier?.body) return;
+  if (new TextEncoder().encode(body).length > field.LIMITS.recordBytes) throw new Refusal('record-too-large');
 
   const name = 'name' in record ? record.name : null;
   await db

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { dayOf } from '@baker/domain';
+import { onTestFinished } from 'vitest';
+import { type DocumentDraft, openStore } from '../src';
+import { connect } from '../src/database/driver';
+import { refreshFigures } from '../src/records/figures-cache';
+import { writeRecord } from '../src/records/write';
+import { openNodeFile } from './node-file';
+
+export const TODAY = '2027-03-15';
+export const ALL_TIME = { from: '1900-01-01', to: '2199-12-31' };
+export const ACCOUNT_ID = '0a0a0a0a-0000-4000-8000-000000000001';
+export const CLIENT_ID = '0c0c0c0c-0000-4000-8000-000000000001';
+export const BUSINESS = {
+  name: 'Crumb & Co',
+  currency: 'USD',
+  taxPct: '0',
+  termsDays: 14,
+  marginPct: '50',
+  quotePrefix: 'Q-',
+  invoicePrefix: 'INV-',
+};
+
+export function line(unitPrice: string, quantity = '1') {
+  return { id: randomUUID(), description: 'Cake', quantity, unitPrice };
+}
+
+export function draftOf(total: string, changes: Partial<DocumentDraft> = {}): DocumentDraft {
+  return {
+    id: randomUUID(),
+    kind: 'invoice',
+    clientId: CLIENT_ID,
+    issueDate: TODAY,
+    lines: [line(total)],
+    discountType: 'pct',
+    discountValue: '0',
+    taxPct: '0',
+    shipping: '0',
+    terms: '',
+    ...changes,
+  };
+}
+
+export function handover(amount: number, changes = {}) {
+  return { id: randomUUID(), amount, paidOn: TODAY, method: 'cash' as const, ...changes };
+}
+
+/** The code that a command was refused with, or undefined when it went through. */
+export function refusalOf(command: Promise<unknown>) {
+  return command.then(
+    () => undefined,
+    (error) => (error.name === 'Refusal' ? error.code : Promise.reject(error)),
+  );
+}
+
+export function temporaryPath() {
+  const folder = mkdtempSync(join(tmpdir(), 'baker-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return join(folder, 'account.db');
+}
+
+/** A store on real SQLite, with a clock that the test sets through `clock.now`. */
+export async function openPhone({ path = ':memory:', series = '', now = `${TODAY}T12:00` } = {}) {
+  const file = openNodeFile(path);
+  const clock = { now: new Date(now) };
+  const settings = { accountId: ACCOUNT_ID, series, newId: randomUUID };
+  const store = await openStore({ ...settings, file, clock: () => clock.now });
+  onTestFinished(store.close);
+
+  return {
+    ...store,
+    clock,
+    sqlite: file.sqlite,
+    async save(total: string, changes: Partial<DocumentDraft> = {}) {
+      const draft = draftOf(total, changes);
+      await store.run('saveDocument', { draft });
+      return draft;
+    },
+    async enter(documentId: string, kind: 'pay' | 'refund', amount: number, changes = {}) {
+      const action = { do: kind, ...handover(amount, changes) };
+      await store.run('changeLedger', { documentId, action });
+      return action;
+    },
+    async convert(id: string) {
+      await store.run('stepDocument', { id, step: 'accept' });
+      return store.run('convertQuote', id);
+    },
+    statement: async (id: string) => (await store.query('document', id))?.statement,
+    row: (id: string) => file.sqlite.prepare('select * from records where id = ?').get(id),
+    /** Everything in the file, to show that nothing changed. */
+    bytes: () => file.sqlite.serialize(),
+    /** Writes a record as one from another phone would be: past every rule. */
+    arrive: (type, record) =>
+      connect(file)
+        .transaction()
+        .execute(async (db) => {
+          const context = {
+            ...settings,
+            db,
+            moment: { today: dayOf(clock.now), now: clock.now.toISOString() },
+          };
+          await writeRecord(context, type, record);
+          if (type === 'payments' || type === 'documents')
+            await refreshFigures(context, record.documentId ?? record.id);
+        }),
+  };
+}
+
+/** A phone with its business set up and one client. */
+export async function openBakery({ currency = 'USD', ...settings } = {}) {
+  const phone = await openPhone(settings);
+  await phone.run('saveBusiness', { ...BUSINESS, currency });
+  await phone.run('saveClient', { id: CLIENT_ID, name: 'Zoë Müller' });
+  return phone;
+}
+
+export function paymentFromElsewhere(documentId: string, amount: string, changes = {}) {
+  const createdAt = `${TODAY}T00:00:00.000Z`;
+  const details = { amount, paidOn: TODAY, method: 'card', history: [], createdAt };
+  return { id: randomUUID(), documentId, kind: 'payment', ...details, ...changes };
+}
