@@ -1,0 +1,54 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { QuestionLayer } from '@/components/QuestionLayer';
+import { Toasts } from '@/components/toast';
+import { watchClock } from '@/data/today';
+import { confirmSession, restoreSession, SignInScreen, useSession } from '@/features/account';
+import { useConnection, watchConnection } from '@/platform/connection';
+import { AccountData } from '@/providers/AccountData';
+import { FONT_FILES, PAPER_THEMES, useScheme } from '@/theme';
+
+void preventAutoHideAsync();
+
+export function App(): ReactElement {
+  const session = useSession();
+  const isOnline = useConnection(({ state }) => state === 'online');
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = (fontsLoaded || fontError !== null) && session.state !== 'restoring';
+
+  useEffect(() => void restoreSession(), []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchClock(), []);
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+  useEffect(() => {
+    if (isOnline && isReady) void confirmSession();
+  }, [isOnline, isReady]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <PaperProvider theme={PAPER_THEMES[useScheme()]}>
+          <StatusBar style="auto" />
+          <QuestionLayer>
+            {isReady && session.state === 'signedOut' && <SignInScreen endedFor={session.endedFor} />}
+            {isReady && session.state === 'signedIn' && (
+              <AccountData
+                key={session.signIn.account.id}
+                signIn={session.signIn}
+                followLink={session.restored}
+              />
+            )}
+            <Toasts />
+          </QuestionLayer>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

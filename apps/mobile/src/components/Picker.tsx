@@ -1,0 +1,89 @@
+import { searchKey } from '@baker/store';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { radius, raised, size, space, themedStyles, usePalette } from '@/theme';
+import type { Choice } from './Choices';
+import { PickerBox } from './PickerBox';
+import { SearchBox } from './SearchBox';
+import { Text } from './Text';
+
+interface PickerProps<Value> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value | undefined;
+  prompt?: string;
+  invalid?: boolean;
+  onChange: (value: Value) => void;
+}
+
+const SEARCH_FROM = 13;
+
+/** The library draws the list. Its own box has no role for a screen reader, so ours stands in front of it. */
+export function Picker<Value extends string>({
+  label,
+  choices,
+  value,
+  prompt,
+  invalid = false,
+  onChange,
+}: PickerProps<Value>): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const dropdown = useRef<IDropdownRef>({ open: () => undefined, close: () => undefined });
+  // The library writes into the items that it is given.
+  const data = useMemo(() => choices.map((choice) => ({ ...choice })), [choices]);
+  return (
+    <View>
+      <PickerBox
+        label={label}
+        chosen={choices.find((choice) => choice.value === value)?.label}
+        prompt={prompt}
+        icon="chevron-down"
+        invalid={invalid}
+        onPress={() => dropdown.current.open()}
+      />
+      <Dropdown
+        ref={dropdown}
+        data={data}
+        value={value}
+        labelField="label"
+        valueField="value"
+        onChange={(choice: Choice<Value>) => onChange(choice.value)}
+        search={choices.length >= SEARCH_FROM}
+        searchQuery={(typed, name) => searchKey(name).includes(searchKey(typed))}
+        renderInputSearch={(search) => (
+          <View style={styles.search}>
+            <SearchBox label="Search" onChange={search} />
+          </View>
+        )}
+        renderItem={(choice: Choice<Value>) => (
+          <View accessible role="button" style={styles.item}>
+            <Text type="input">{choice.label}</Text>
+          </View>
+        )}
+        renderRightIcon={() => null}
+        selectedTextProps={{ style: styles.hidden }}
+        autoScroll={false}
+        inverted={false}
+        activeColor={palette.inset}
+        backgroundColor={palette.shadow}
+        style={styles.anchor}
+        containerStyle={styles.list}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  anchor: { height: 0, overflow: 'hidden' },
+  hidden: { display: 'none' },
+  list: { ...raised(palette), borderColor: palette.outline, borderRadius: radius.lg, overflow: 'hidden' },
+  search: { padding: space.sm },
+  item: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+}));

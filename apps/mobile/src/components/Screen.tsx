@@ -1,0 +1,110 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, radius, raised, size, space, themedStyles } from '@/theme';
+import { RoundButton } from './Button';
+import { Row, Stack } from './layout';
+import { dataOf, type Loadable, NotLoaded } from './Loaded';
+import { OfflineNotice } from './OfflineNotice';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Buttons at the end of the title row. */
+  tools?: ReactNode;
+  /** The main actions, in a pill at the bottom. */
+  actions?: ReactNode;
+  /** Stays in sight above the actions. */
+  notice?: ReactNode;
+  /** For content that scrolls by itself, such as a list. */
+  fixed?: boolean;
+  offlineMessage?: string;
+  children: ReactNode;
+}
+
+/** The room that scrolling content leaves for the floating tab bar or the home bar. */
+export function useBottomClearance(): number {
+  const underTabs = use(BottomTabBarHeightContext) !== undefined;
+  return useSafeAreaInsets().bottom + space.lg + (underTabs ? size.tabBar + space.md : 0);
+}
+
+export function Screen(props: Props): ReactElement {
+  const { title, subtitle, tools, actions, notice, fixed, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+  const navigation = use(NavigationContext);
+  const isPushed = use(NavigationRouteContext) !== undefined && use(BottomTabBarHeightContext) === undefined;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      <OfflineNotice message={props.offlineMessage ?? 'Offline. Your work is saved on this phone.'} />
+      <Row gap="xs" style={[styles.header, isPushed && styles.pushedHeader]}>
+        {isPushed && <RoundButton label="Back" icon="chevron-back" onPress={() => navigation?.goBack()} />}
+        <Stack grow gap="none">
+          <Text
+            type={isPushed ? 'figure' : 'page'}
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text tone="second" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {tools}
+      </Row>
+      {fixed ? (
+        <View style={styles.fixed}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: actions ? space.lg : clearance }]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {actions ? (
+        <Stack gap="sm" style={[styles.foot, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+          {notice}
+          <Row gap="xs" style={styles.pill}>
+            {actions}
+          </Row>
+        </Stack>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen that needs its record before it can be drawn. Until then it still has a title and a way back. */
+export function ScreenOf<Data>(props: {
+  title: string;
+  query: Loadable<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  const data = dataOf(props.query);
+  if (data !== undefined) return props.children(data);
+  return (
+    <Screen title={props.title}>
+      <NotLoaded query={props.query} />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.canvas },
+  header: { ...column, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
+  pushedHeader: { paddingHorizontal: space.xs, paddingTop: space.sm },
+  fixed: { ...column, flex: 1 },
+  content: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
+  foot: { ...column, paddingHorizontal: space.lg, paddingTop: space.xs },
+  pill: { ...raised(palette), borderRadius: radius.xl + radius.md, padding: radius.sm },
+}));

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import { font, radius, size, space, themedStyles, typeScale, usePalette } from '@/theme';
+import { RoundButton } from './Button';
+import { Icon } from './Icon';
+import { Row } from './layout';
+
+interface Props {
+  label: string;
+  value?: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchBox({ label, value, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" style={styles.box}>
+      <Icon name="search-outline" tone="muted" />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={usePalette().muted}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value ? <RoundButton label="Clear search" icon="close" onPress={() => onChange('')} /> : null}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    paddingLeft: space.md,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    fontFamily: font.regular,
+    fontSize: typeScale.input.fontSize,
+    color: palette.text,
+  },
+}));

@@ -1,0 +1,72 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { RoundButton } from './Button';
+import { Row, Stack } from './layout';
+import { type Link, LinkRow } from './LinkRow';
+import { closeSheet } from './overlays';
+import { useSheetControls } from './SheetLayer';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Something was typed, so closing asks first. */
+  changed?: boolean;
+  /** Stays in sight under the scrolling content, above the keyboard. */
+  foot?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ title, subtitle, changed = false, foot, children }: Props): ReactElement {
+  const { dismiss, setChanged } = useSheetControls();
+  useEffect(() => setChanged(changed), [changed, setChanged]);
+  return (
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={styles.sheet}>
+      <Row top style={styles.header}>
+        <Stack grow gap="none">
+          <Text type="figure" role="heading" aria-level={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text tone="second" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        <RoundButton label="Close" icon="close" onPress={dismiss} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {foot !== undefined && (
+        <Stack gap="sm" style={styles.foot}>
+          {foot}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+/** Rows that close the sheet and then act. One that opens another sheet replaces this one. */
+export function SheetLinks({ links }: { links: readonly (Link | false)[] }): ReactNode {
+  return links
+    .filter((link) => link !== false)
+    .map((link) => (
+      <LinkRow
+        key={link.label}
+        {...link}
+        onPress={() => {
+          closeSheet();
+          link.onPress();
+        }}
+      />
+    ));
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexShrink: 1 },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingBottom: space.sm },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  foot: { paddingHorizontal: space.lg, paddingTop: space.md },
+});

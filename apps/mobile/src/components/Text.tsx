@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type Tone, typeScale, type TypeStyle, usePalette } from '@/theme';
+
+interface Props extends TextProps {
+  type?: TypeStyle;
+  tone?: Tone;
+  /** Amounts line up digit under digit. */
+  figures?: boolean;
+  align?: 'center' | 'right';
+  struck?: boolean;
+  /** Takes the room that is left in a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  type = 'body',
+  tone = 'text',
+  figures,
+  align,
+  struck,
+  grow,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[
+        styles[type],
+        styles.wraps,
+        figures && styles.figures,
+        align && styles[align],
+        struck && styles.struck,
+        grow && styles.grow,
+        { color: palette[tone] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  wraps: { flexShrink: 1 },
+  figures: { fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  struck: { textDecorationLine: 'line-through' },
+  grow: { flexGrow: 1, flexBasis: 0 },
+});

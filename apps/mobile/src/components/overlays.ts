@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Toast } from 'toastify-react-native';
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message: string;
+  yes: string;
+  no?: string;
+  danger?: boolean;
+}
+
+interface Overlays {
+  /** `serial` tells one opening from the next, so that each starts with a fresh form and a fresh id. */
+  sheet?: { serial: number; content: ReactElement; closing: boolean };
+  question?: Question & { answer: (yes: boolean) => void };
+}
+
+export const useOverlays = create<Overlays>(() => ({}));
+
+let sheetsOpened = 0;
+
+/** Shows a sheet, in place of any that is open. */
+export function openSheet(content: ReactElement): void {
+  Toast.hide();
+  useOverlays.setState({ sheet: { serial: ++sheetsOpened, content, closing: false } });
+}
+
+export function closeSheet(): void {
+  Keyboard.dismiss();
+  useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, closing: true } }));
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  Keyboard.dismiss();
+  useOverlays.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useOverlays.setState({ question: undefined });
+      resolve(yes);
+    };
+    useOverlays.setState({ question: { ...question, answer } });
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    yes: 'Discard',
+    no: 'Keep editing',
+    danger: true,
+  });
+}

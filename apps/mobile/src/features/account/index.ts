@@ -1,0 +1,2 @@
+export { confirmSession, restoreSession, signOut, useSession } from './session';
+export { SignInScreen } from './SignInScreen';

@@ -1,0 +1,47 @@
+import { businessSchema, field } from '@baker/domain';
+import type { BusinessDraft } from '@baker/store';
+import { z } from 'zod';
+import { formatterFor } from '@/data/business';
+import { numberInput, orBlank, orZero, typedAmount, wholeInput } from '@/forms/inputs';
+import { region } from '@/platform/region';
+
+export type TypedBusiness = Record<Exclude<keyof BusinessDraft, 'logoUrl' | 'deletedAt'>, string>;
+
+export function businessForm(currency: string): z.ZodType<BusinessDraft, TypedBusiness> {
+  const format = formatterFor(currency);
+  const { shape } = businessSchema;
+  return z.object({
+    name: shape.name,
+    currency: shape.currency,
+    taxPct: orZero(numberInput(format, 'percent', shape.taxPct)),
+    termsDays: wholeInput(format, shape.termsDays),
+    marginPct: numberInput(format, 'percent', shape.marginPct),
+    hourlyRate: orBlank(numberInput(format, 'money')),
+    quotePrefix: shape.quotePrefix,
+    invoicePrefix: shape.invoicePrefix,
+    contactDetails: orBlank(field.shortText),
+    howToPay: orBlank(field.shortText),
+  });
+}
+
+export const NEW_BUSINESS: BusinessDraft = {
+  name: '',
+  currency: region.currency,
+  taxPct: '0',
+  termsDays: 14,
+  marginPct: '50',
+  quotePrefix: 'Q-',
+  invoicePrefix: 'INV-',
+};
+
+export function typedBusiness(business: BusinessDraft): TypedBusiness {
+  const { name, currency, quotePrefix, invoicePrefix, contactDetails = '', howToPay = '' } = business;
+  const format = formatterFor(currency);
+  return {
+    ...{ name, currency, quotePrefix, invoicePrefix, contactDetails, howToPay },
+    taxPct: format.number(business.taxPct),
+    termsDays: String(business.termsDays),
+    marginPct: format.number(business.marginPct),
+    hourlyRate: typedAmount(format, business.hourlyRate),
+  };
+}

@@ -1,0 +1,1 @@
+export { SettingsScreen, SetupScreen } from './BusinessScreens';

@@ -1,0 +1,70 @@
+import { type Client, emailSchema, field } from '@baker/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Card } from '@/components/Card';
+import { ScreenOf } from '@/components/Screen';
+import { useRead, useRun } from '@/data/store';
+import { FormScreen } from '@/forms/FormScreen';
+import { orBlank } from '@/forms/inputs';
+import { TextEntry } from '@/forms/TextEntry';
+import { useLeaveGuard } from '@/forms/useLeaveGuard';
+import { useSubmit } from '@/forms/useSubmit';
+import type { RouteProps } from '@/navigation/routes';
+
+const clientForm = z.object({
+  name: field.name,
+  phone: orBlank(field.shortText),
+  email: orBlank(emailSchema),
+  address: orBlank(field.shortText),
+  notes: orBlank(field.longText),
+});
+
+function ClientEditor({ id, client }: { id: string; client: Client | undefined }): ReactElement {
+  const run = useRun();
+  const [isNew] = useState(client === undefined);
+  const { name = '', phone = '', email = '', address = '', notes = '' } = client ?? {};
+  const form = useForm({
+    mode: 'onTouched',
+    resolver: zodResolver(clientForm),
+    defaultValues: { name, phone, email, address, notes },
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  return (
+    <FormScreen
+      title={isNew ? 'New client' : 'Edit client'}
+      form={form}
+      saving={useSubmit(form)}
+      saveLabel="Save client"
+      onSave={(typed) => run('saveClient', { ...typed, id }).then(() => leave())}
+    >
+      <Card>
+        <TextEntry name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+        <TextEntry
+          name="phone"
+          label="Phone"
+          keyboardType="phone-pad"
+          hint="Start with + and the country code, and reminders open their WhatsApp chat."
+        />
+        <TextEntry
+          name="email"
+          label="Email"
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <TextEntry multiline name="address" label="Address" />
+        <TextEntry multiline name="notes" label="Notes" hint="Allergies, favourites. For you only." />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function ClientFormScreen({ route: { params } }: RouteProps<'ClientForm'>): ReactElement {
+  return (
+    <ScreenOf title="Client" query={useRead('client', params.id)}>
+      {(account) => <ClientEditor id={params.id} client={account?.client} />}
+    </ScreenOf>
+  );
+}

@@ -1,0 +1,3 @@
+export { ClientFormScreen } from './ClientFormScreen';
+export { ClientScreen } from './ClientScreen';
+export { ClientsScreen } from './ClientsScreen';

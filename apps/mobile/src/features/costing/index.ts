@@ -1,0 +1,3 @@
+export { CostingScreen } from './CostingScreen';
+export { RecipeFormScreen } from './recipes/RecipeFormScreen';
+export { StockFormScreen } from './stock/StockFormScreen';

@@ -1,0 +1,70 @@
+import type { DocumentDetail } from '@baker/store';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { NothingHere } from '@/components/NothingHere';
+import { Screen } from '@/components/Screen';
+import { dotted } from '@/components/words';
+import { useFormat } from '@/data/business';
+import { useToday } from '@/data/today';
+import { trial } from '@/data/trial';
+import type { RouteProps } from '@/navigation/routes';
+import { PagePreview } from '@/platform/PagePreview';
+import { radius, space, themedStyles } from '@/theme';
+import { actionPlan } from './action-plan';
+import { ActionPill } from './components/ActionPill';
+import { DocumentScreenOf } from './components/DocumentScreenOf';
+import { printableOf, useSharePdf } from './printing';
+import { useDocumentActions } from './useDocumentActions';
+
+function Preview({ detail, entryId }: { detail: DocumentDetail; entryId?: string }): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const today = useToday();
+  const actions = useDocumentActions(detail);
+  const shareReceipt = useSharePdf(detail, entryId);
+  const { result: printable } = trial(detail, () => printableOf(detail, entryId, format, today));
+  const isReceipt = entryId !== undefined;
+  return (
+    <Screen
+      fixed
+      title={isReceipt ? 'Receipt' : 'Preview'}
+      subtitle={dotted(detail.statement.document.number, detail.client.name)}
+      actions={
+        isReceipt ? (
+          <Button grow icon="share-outline" label="Share receipt" onPress={shareReceipt} />
+        ) : (
+          <ActionPill plan={actionPlan(detail.statement)} actions={actions} />
+        )
+      }
+    >
+      {printable ? (
+        <View style={styles.page}>
+          <PagePreview {...printable} />
+        </View>
+      ) : (
+        <NothingHere icon="receipt-outline" title="No receipt" message="That payment has been removed." />
+      )}
+    </Screen>
+  );
+}
+
+export function PreviewScreen({ route: { params } }: RouteProps<'Preview'>): ReactElement {
+  return (
+    <DocumentScreenOf id={params.id}>
+      {(detail) => <Preview detail={detail} entryId={params.entryId} />}
+    </DocumentScreenOf>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: {
+    flex: 1,
+    margin: space.sm,
+    marginTop: 0,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,58 @@
+import type { Statement } from '@baker/domain';
+
+export type DocumentAction =
+  | 'share'
+  | 'remind'
+  | 'pay'
+  | 'deposit'
+  | 'issue'
+  | 'accept'
+  | 'decline'
+  | 'convert'
+  | 'openInvoice'
+  | 'reopen'
+  | 'edit'
+  | 'refund'
+  | 'writeOff'
+  | 'void'
+  | 'delete';
+
+export interface ActionPlan {
+  /** The one thing to do next. */
+  main: DocumentAction;
+  /** Beside it in the pill. */
+  lesser: DocumentAction[];
+  menu: DocumentAction[];
+  /** Under a quote's payments. */
+  offersDeposit: boolean;
+}
+
+function offered(...actions: (DocumentAction | false)[]): DocumentAction[] {
+  return actions.filter((action) => action !== false);
+}
+
+export function actionPlan({ document, status, figures, ledger, owed }: Statement): ActionPlan {
+  const refund = figures.paid > 0 && 'refund';
+  if (status === 'converted')
+    return { main: 'openInvoice', lesser: ['share'], menu: ['delete'], offersDeposit: false };
+  if (ledger.cancelled)
+    return { main: 'share', lesser: [], menu: offered(refund, 'reopen', 'delete'), offersDeposit: false };
+
+  if (document.kind === 'quote') {
+    const accepted = status === 'accepted';
+    const remind = figures.depositDue > 0 && status !== 'draft' && 'remind';
+    return {
+      main: accepted ? 'convert' : 'accept',
+      lesser: offered('share', accepted ? remind : 'decline'),
+      menu: offered('edit', !accepted && remind, refund, accepted && 'decline', 'delete'),
+      offersDeposit: figures.balance > 0,
+    };
+  }
+  const payable = figures.balance > 0;
+  return {
+    main: payable ? 'pay' : 'share',
+    lesser: offered(payable && 'share', status === 'draft' && 'issue', owed > 0 && 'remind'),
+    menu: offered('edit', refund, owed > 0 && 'writeOff', 'void', 'delete'),
+    offersDeposit: false,
+  };
+}

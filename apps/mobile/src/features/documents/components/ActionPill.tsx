@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Button, PillAction } from '@/components/Button';
+import type { Link } from '@/components/LinkRow';
+import type { ActionPlan, DocumentAction } from '../action-plan';
+
+export function ActionPill({
+  plan,
+  actions,
+}: {
+  plan: ActionPlan;
+  actions: Record<DocumentAction, Link>;
+}): ReactElement {
+  const { label, onPress } = actions[plan.main];
+  return (
+    <>
+      {plan.lesser.map((name) => (
+        <PillAction key={name} {...actions[name]} />
+      ))}
+      <Button grow label={label} onPress={onPress} />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { type Statement, toMoney } from '@baker/domain';
+import type { DocumentDetail } from '@baker/store';
+import type { ReactElement } from 'react';
+import { Divider } from 'react-native-paper';
+import { AmountRow } from '@/components/AmountRow';
+import { Card } from '@/components/Card';
+import { FigureBlock, FigureLine } from '@/components/Figures';
+import { LinkRow } from '@/components/LinkRow';
+import { useFormat } from '@/data/business';
+import { ONCE, useGo } from '@/navigation/routes';
+import { TotalsLines } from './TotalsLines';
+
+export function ItemsCard({ statement: { document, totals } }: { statement: Statement }): ReactElement {
+  const { money, number } = useFormat();
+  return (
+    <Card title="Items" testID="items-card">
+      {document.lines.map((line, position) => (
+        <AmountRow
+          key={line.id}
+          title={line.description}
+          detail={`${number(line.quantity)} × ${money(toMoney(line.unitPrice))}`}
+          amount={money(totals.lines[position] ?? 0)}
+        />
+      ))}
+      <Divider />
+      <TotalsLines totals={totals} taxPct={document.taxPct} />
+    </Card>
+  );
+}
+
+export function ParticularsCard({
+  detail: { statement, client, partner },
+}: {
+  detail: DocumentDetail;
+}): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const { issueDate, dueDate, validUntil, deposit, terms, notes } = statement.document;
+  const dates = {
+    Issued: issueDate,
+    Due: dueDate,
+    'Valid until': validUntil,
+    'Deposit due by': deposit?.dueDate,
+  };
+  return (
+    <Card title="Details">
+      <LinkRow
+        icon="person-outline"
+        label={client.name}
+        detail="Client"
+        onPress={() => go.navigate('Client', { id: client.id }, ONCE)}
+      />
+      {partner && (
+        <LinkRow
+          icon="link-outline"
+          label={partner.document.number}
+          detail={
+            partner.document.kind === 'quote'
+              ? 'The quote that this came from'
+              : 'The invoice that this became'
+          }
+          onPress={() => go.navigate('Document', { id: partner.document.id }, ONCE)}
+        />
+      )}
+      {deposit && <FigureLine label="Deposit asked" value={format.money(statement.figures.depositAsked)} />}
+      {Object.entries(dates).map(
+        ([label, day]) => day && <FigureLine key={label} label={label} value={format.day(day)} />,
+      )}
+      {terms !== '' && <FigureBlock type="body" label="Payment terms" value={terms} />}
+      {notes !== undefined && <FigureBlock type="body" label="Notes" value={notes} />}
+    </Card>
+  );
+}

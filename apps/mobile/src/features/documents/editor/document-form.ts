@@ -1,0 +1,178 @@
+import {
+  type Business,
+  type Charges,
+  type Day,
+  type DocumentKind,
+  field,
+  type Formatter,
+  lineItemSchema,
+  plusDays,
+  type SalesDocument,
+  type ShareType,
+} from '@baker/domain';
+import type { DocumentDraft } from '@baker/store';
+import { z } from 'zod';
+import { numberInput, orBlank, orZero, typedAmount, typedUnlessZero } from '@/forms/inputs';
+import { newId } from '@/platform/ids';
+
+export interface TypedLine {
+  id: string;
+  description: string;
+  quantity: string;
+  unitPrice: string;
+  /** Carried along from a recipe. Neither has a field. */
+  unitCost?: string;
+  productKey?: string;
+}
+
+export interface TypedDocument extends Record<
+  'clientId' | 'issueDate' | 'endDate' | 'taxPct' | 'shipping' | 'depositDueDate' | 'terms' | 'notes',
+  string
+> {
+  lines: TypedLine[];
+  discount: TypedShare;
+  deposit: TypedShare;
+}
+
+interface TypedShare {
+  type: ShareType;
+  value: string;
+}
+
+const QUOTE_VALID_DAYS = 30;
+const DEPOSIT_DAYS = 7;
+
+/** A percentage or an amount, as its type says. Blank is 0. */
+function shareInput(format: Formatter): z.ZodType<TypedShare, TypedShare> {
+  const share = <Type extends ShareType>(
+    type: Type,
+    value: z.ZodType<string, string>,
+  ): z.ZodObject<{ type: z.ZodLiteral<Type>; value: typeof value }> =>
+    z.object({ type: z.literal(type), value: orZero(value) });
+  return z.discriminatedUnion('type', [
+    share('pct', numberInput(format, 'percent', field.percent)),
+    share('amount', numberInput(format, 'money')),
+  ]);
+}
+
+export interface DocumentForm {
+  whole: z.ZodType<DocumentDraft, TypedDocument>;
+  /** Only the numbers, for the live total. A line with no price yet adds nothing. */
+  charges: z.ZodType<Charges & { deposit: TypedShare }>;
+}
+
+export function documentForm(id: string, kind: DocumentKind, format: Formatter): DocumentForm {
+  const money = numberInput(format, 'money');
+  const quantity = numberInput(format, 'quantity', field.positiveQuantity);
+  const extras = {
+    discount: shareInput(format),
+    deposit: shareInput(format),
+    taxPct: orZero(numberInput(format, 'percent', field.percent)),
+    shipping: orZero(money),
+  };
+  const line = lineItemSchema
+    .pick({ id: true, description: true, unitCost: true, productKey: true })
+    .extend({ quantity, unitPrice: money });
+  const flatten = <Read extends { discount: TypedShare }>({
+    discount,
+    ...rest
+  }: Read): Omit<Read, 'discount'> & Pick<Charges, 'discountType' | 'discountValue'> => ({
+    ...rest,
+    discountType: discount.type,
+    discountValue: discount.value,
+  });
+
+  const whole = z
+    .object({
+      ...extras,
+      clientId: z.string().min(1, 'Choose a client.'),
+      issueDate: field.day,
+      endDate: field.day,
+      depositDueDate: field.day,
+      lines: field.rows(line),
+      terms: field.longText,
+      notes: orBlank(field.longText),
+    })
+    .refine(({ issueDate, endDate }) => endDate >= issueDate, {
+      path: ['endDate'],
+      error: 'This is before the issue date.',
+    })
+    .transform(({ endDate, deposit, depositDueDate, ...rest }): DocumentDraft => ({
+      ...flatten(rest),
+      ...(kind === 'quote' ? { validUntil: endDate } : { dueDate: endDate }),
+      id,
+      kind,
+      deposit: asksForDeposit(deposit.value) ? { ...deposit, dueDate: depositDueDate } : undefined,
+    }));
+  const charges = z
+    .object({ ...extras, lines: z.array(z.object({ quantity, unitPrice: orZero(money) })) })
+    .transform(flatten);
+  return { whole, charges };
+}
+
+export function asksForDeposit(value: string): boolean {
+  return /[^0.,\s]/.test(value);
+}
+
+export function blankLine(): TypedLine {
+  return { id: newId(), description: '', quantity: '1', unitPrice: '' };
+}
+
+export function usualEndDate(kind: DocumentKind, issueDate: Day, business: Business): Day {
+  return plusDays(issueDate, kind === 'quote' ? QUOTE_VALID_DAYS : business.termsDays);
+}
+
+function usualDepositDate(kind: DocumentKind, today: Day, business: Business): Day {
+  return plusDays(today, kind === 'quote' ? DEPOSIT_DAYS : Math.min(DEPOSIT_DAYS, business.termsDays));
+}
+
+export interface Surroundings {
+  business: Business;
+  today: Day;
+  format: Formatter;
+}
+
+export function blankDocument(
+  kind: DocumentKind,
+  clientId: string,
+  { business, today, format }: Surroundings,
+): TypedDocument {
+  return {
+    clientId,
+    issueDate: today,
+    endDate: usualEndDate(kind, today, business),
+    lines: [blankLine()],
+    discount: { type: 'pct', value: '' },
+    taxPct: typedUnlessZero(format, business.taxPct),
+    shipping: '',
+    deposit: { type: 'pct', value: '' },
+    depositDueDate: usualDepositDate(kind, today, business),
+    terms: '',
+    notes: '',
+  };
+}
+
+export function typedDocument(
+  document: SalesDocument,
+  { business, today, format }: Surroundings,
+): TypedDocument {
+  const { kind, clientId, issueDate, deposit, terms, notes = '' } = document;
+  const typedShare = (type: ShareType, value: string | undefined): TypedShare => ({
+    type,
+    value: typedUnlessZero(format, value),
+  });
+  return {
+    ...{ clientId, issueDate, terms, notes },
+    endDate: document.dueDate ?? document.validUntil ?? usualEndDate(kind, issueDate, business),
+    lines: document.lines.map(({ id, description, quantity, unitPrice, unitCost, productKey }) => ({
+      ...{ id, description, unitCost, productKey },
+      quantity: format.number(quantity),
+      unitPrice: typedAmount(format, unitPrice),
+    })),
+    discount: typedShare(document.discountType, document.discountValue),
+    taxPct: typedUnlessZero(format, document.taxPct),
+    shipping: typedUnlessZero(format, document.shipping),
+    deposit: typedShare(deposit?.type ?? 'pct', deposit?.value),
+    depositDueDate: deposit?.dueDate ?? usualDepositDate(kind, today, business),
+  };
+}

@@ -1,0 +1,64 @@
+import { type Day, type Formatter, isOverdue, type Money, type Statement, wholePercent } from '@baker/domain';
+import type { Figure } from '@/components/Figures';
+import type { Tone } from '@/theme';
+import { depositRemark, dueRemark, duesOfStatement, type Remark } from './standing';
+
+export interface BalanceView {
+  headline: Figure;
+  tone: Tone;
+  remarks: Remark[];
+  /** Absent where nothing more is expected. */
+  paidPercent?: number;
+  figures: Figure[];
+}
+
+function validityRemark({ document, status }: Statement, today: Day, format: Formatter): Remark | undefined {
+  if (document.validUntil === undefined || (status !== 'draft' && status !== 'sent')) return undefined;
+  const day = format.day(document.validUntil);
+  return document.validUntil < today
+    ? { text: `Expired ${day}`, tone: 'warning' }
+    : { text: `Valid until ${day}`, tone: 'second' };
+}
+
+export function balanceView(statement: Statement, today: Day, format: Formatter): BalanceView {
+  const { document, status, totals, figures, ledger } = statement;
+  const figure = (label: string, amount: Money): Figure => ({ label, value: format.money(amount) });
+  const ifAny = (label: string, amount: Money): Figure[] => (amount > 0 ? [figure(label, amount)] : []);
+  const tips = ifAny('Tips', figures.tips);
+  const isQuote = document.kind === 'quote';
+  const headline = isQuote ? figure('Quote total', totals.total) : figure('Balance', figures.balance);
+
+  if (status === 'converted') return { headline, tone: 'muted', remarks: [], figures: [] };
+  if (ledger.cancelled) {
+    const outcome = [figure('Kept', figures.paid), ...ifAny('Refunded', figures.refunds), ...tips];
+    const remarks: Remark[] = [{ text: 'Cancelled. Nothing is owed.', tone: 'second' }];
+    return {
+      headline,
+      tone: 'muted',
+      remarks,
+      figures: isQuote ? outcome : [...outcome, figure('Total', totals.total)],
+    };
+  }
+
+  const dues = duesOfStatement(statement);
+  const remarks = [
+    status === 'draft' && !isQuote
+      ? ({ text: 'Not issued, so not counted as owed.', tone: 'second' } as const)
+      : undefined,
+    dueRemark(dues, today, format),
+    validityRemark(statement, today, format),
+    depositRemark(dues, today, format),
+  ];
+  return {
+    headline,
+    tone: isOverdue(dues, today) ? 'bad' : status === 'paid' ? 'good' : 'accent',
+    remarks: remarks.filter((remark) => remark !== undefined),
+    paidPercent: wholePercent(figures.paid, totals.total),
+    figures: [
+      figure('Paid', figures.paid),
+      ...ifAny('Written off', figures.writtenOff),
+      ...tips,
+      isQuote ? figure('Left to pay', figures.balance) : figure('Total', totals.total),
+    ],
+  };
+}

@@ -1,0 +1,34 @@
+import type { Statement } from '@baker/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '@/components/Card';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/data/business';
+import { entryViews } from '../entry-view';
+import { openEntry } from '../sheets/open';
+import { EntryLine } from './EntryLine';
+
+export function EntriesCard({
+  statement,
+  children,
+}: {
+  statement: Statement;
+  children?: ReactNode;
+}): ReactElement {
+  const views = entryViews(statement, useFormat());
+  return (
+    <Card title="Payments">
+      {views.map((view) => (
+        <Tappable key={view.id} testID="entry" onPress={() => openEntry(statement.document.id, view.id)}>
+          <EntryLine view={view} />
+        </Tappable>
+      ))}
+      <Text type="caption" tone="muted">
+        {views.length === 0
+          ? 'Nothing has been paid yet.'
+          : 'Tap one for its receipt, or to correct or remove it.'}
+      </Text>
+      {children}
+    </Card>
+  );
+}

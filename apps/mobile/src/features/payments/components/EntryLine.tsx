@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AmountRow } from '@/components/AmountRow';
+import { IconBadge } from '@/components/Icon';
+import { Stack } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { size, space } from '@/theme';
+import type { EntryView } from '../entry-view';
+
+export function EntryLine({ view }: { view: EntryView }): ReactElement {
+  const { icon, title, when, amount, outcome, removed, remarks } = view;
+  return (
+    <Stack gap="none">
+      <AmountRow
+        badge={<IconBadge name={icon} tone={removed ? 'muted' : 'accent'} />}
+        title={title}
+        detail={when}
+        amount={amount}
+        outcome={outcome}
+        struck={removed}
+      />
+      {remarks.map((remark, position) => (
+        <Text key={position} type="caption" tone="second" style={styles.underTitle}>
+          {remark}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ underTitle: { marginLeft: size.badge + space.md } });

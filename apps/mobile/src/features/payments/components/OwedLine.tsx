@@ -1,0 +1,55 @@
+import type { DocumentRow } from '@baker/store';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { dotted } from '@/components/words';
+import { useFormat } from '@/data/business';
+import { useToday } from '@/data/today';
+import { ONCE, useGo } from '@/navigation/routes';
+import { openPayment, openRefund } from '../sheets/open';
+import { rowRemark } from '../standing';
+
+/** A document with money outstanding, either way, and the button that settles it. */
+export function OwedLine({ row }: { row: DocumentRow }): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const remark = rowRemark(row, useToday(), format);
+  return (
+    <Row testID="owed-line">
+      <Tappable style={styles.summary} onPress={() => go.navigate('Document', { id: row.id }, ONCE)}>
+        <Text type="strong" numberOfLines={2}>
+          {row.clientName}
+        </Text>
+        <Text figures tone="second">
+          {dotted(row.owed > 0 && format.money(row.owed), row.number)}
+        </Text>
+        {remark && (
+          <Text type="tag" tone={remark.tone}>
+            {remark.text}
+          </Text>
+        )}
+      </Tappable>
+      {row.toRefund > 0 ? (
+        <Button
+          kind="secondary"
+          label="Refund"
+          spoken={`Refund on ${row.number}`}
+          onPress={() => openRefund(row.id)}
+        />
+      ) : (
+        <Button
+          kind="secondary"
+          icon="cash-outline"
+          label="Record"
+          spoken={`Record payment on ${row.number}`}
+          onPress={() => openPayment(row.id)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1 } });

@@ -1,0 +1,113 @@
+import {
+  amountExpected,
+  type Entry,
+  figuresAfter,
+  splitAsTip,
+  suggestedAmounts,
+  toMoney,
+} from '@baker/domain';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/Button';
+import { Choices } from '@/components/Choices';
+import { closeSheet } from '@/components/overlays';
+import { toastDone } from '@/components/toast';
+import { useFormat } from '@/data/business';
+import { useAttempt } from '@/data/failure';
+import { useRun } from '@/data/store';
+import { trial } from '@/data/trial';
+import { MoneyEntry } from '@/forms/TextEntry';
+import { BalanceAfter } from '../components/BalanceAfter';
+import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
+import { type TippedHandover, useHandover } from '../useHandover';
+import type { DocumentSheetProps } from './SheetFor';
+
+const AMOUNT_NAMES = { deposit: 'Deposit', half: 'Half', full: 'Full' } as const;
+
+/** Takes a new payment, or corrects the one given. */
+export function PaymentSheet({
+  detail,
+  subtitle,
+  lastMethod,
+  correcting,
+}: DocumentSheetProps & { correcting?: Entry }): ReactElement {
+  const format = useFormat();
+  const run = useRun();
+  const attempt = useAttempt();
+  const { ledger, document } = detail.statement;
+  const [suggestions] = useState(() => (correcting ? [] : suggestedAmounts(ledger)));
+  const handover = useHandover(
+    correcting
+      ? {
+          ...correcting,
+          amount: toMoney(correcting.amount),
+          tip: toMoney(correcting.tip),
+          method: correcting.method ?? lastMethod,
+        }
+      : { amount: amountExpected(ledger), method: lastMethod },
+  );
+  const { typed, submit } = handover;
+  const verb = correcting ? 'correct' : 'pay';
+  const { result, refusal } = trial(typed, (payment) =>
+    figuresAfter(ledger, { do: verb, ...payment }, handover.moment),
+  );
+
+  const save = async (payment: TippedHandover): Promise<void> => {
+    await run('changeLedger', { documentId: document.id, action: { do: verb, ...payment } });
+    closeSheet();
+    if (correcting) return toastDone('Payment corrected');
+    toastDone(`${format.money(payment.amount)} recorded on ${document.number}`, () =>
+      attempt(() =>
+        run('changeLedger', { documentId: document.id, action: { do: 'remove', id: payment.id } }),
+      ),
+    );
+  };
+
+  const most =
+    refusal?.code === 'above-balance' || refusal?.code === 'rises-above-balance' ? refusal.amount : undefined;
+  const waysOut = typed && most !== undefined && (
+    <>
+      {[{ amount: most, tip: typed.tip }, splitAsTip(typed.amount, most, typed.tip)].map((split) => (
+        <Button
+          key={split.tip}
+          kind="secondary"
+          label={`Record ${format.money(split.amount)} ${split.tip > 0 ? `and a tip of ${format.money(split.tip)}` : 'only'}`}
+          onPress={() => submit((payment) => save({ ...payment, ...split }))}
+        />
+      ))}
+    </>
+  );
+
+  return (
+    <HandoverSheet
+      title={correcting ? 'Correct payment' : document.kind === 'quote' ? 'Take deposit' : 'Record payment'}
+      subtitle={subtitle}
+      handover={handover}
+      refusal={refusal}
+      waysOut={waysOut}
+      outcome={<BalanceAfter figures={result} />}
+      action={
+        <Button
+          label={correcting ? 'Save correction' : `Record ${typed ? format.money(typed.amount) : 'payment'}`}
+          busy={handover.busy}
+          onPress={() => submit(save)}
+        />
+      }
+    >
+      <MoneyEntry large name="amount" label="Amount" />
+      {suggestions.length > 0 && (
+        <Choices
+          look="tiles"
+          label="Usual amounts"
+          choices={suggestions.map(({ name, amount }) => ({
+            value: amount,
+            label: AMOUNT_NAMES[name],
+            detail: format.money(amount),
+          }))}
+          value={typed?.amount}
+          onChange={handover.setAmount}
+        />
+      )}
+      <HandoverDetails withTip startOpen={correcting !== undefined} />
+    </HandoverSheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { figuresAfter } from '@baker/domain';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/Button';
+import { Choices } from '@/components/Choices';
+import { FigureLine } from '@/components/Figures';
+import { closeSheet } from '@/components/overlays';
+import { toastDone } from '@/components/toast';
+import { useFormat } from '@/data/business';
+import { useRun } from '@/data/store';
+import { trial } from '@/data/trial';
+import { MoneyEntry } from '@/forms/TextEntry';
+import { BalanceAfter } from '../components/BalanceAfter';
+import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
+import { type TippedHandover, useHandover } from '../useHandover';
+import type { DocumentSheetProps } from './SheetFor';
+
+const REASONS = [
+  { value: 'owedAgain', label: 'Still owed', detail: 'They will pay it again' },
+  { value: 'goodwill', label: 'Goodwill', detail: 'Not owed again' },
+] as const;
+
+export function RefundSheet({ detail, subtitle, lastMethod }: DocumentSheetProps): ReactElement {
+  const format = useFormat();
+  const run = useRun();
+  const { ledger, document, figures } = detail.statement;
+  const handover = useHandover({
+    amount: figures.toRefund > 0 ? figures.toRefund : figures.paid,
+    method: lastMethod,
+  });
+  const { typed } = handover;
+  const [reason, setReason] = useState<'owedAgain' | 'goodwill'>('owedAgain');
+  const goodwill = reason === 'goodwill';
+  const { result, refusal } = trial(typed, (refund) =>
+    figuresAfter(ledger, { do: 'refund', goodwill, ...refund }, handover.moment),
+  );
+  const onlyOverpayment = typed !== undefined && typed.amount <= figures.toRefund;
+
+  const save = async (refund: TippedHandover): Promise<void> => {
+    await run('changeLedger', { documentId: document.id, action: { do: 'refund', goodwill, ...refund } });
+    closeSheet();
+    toastDone(`Refund of ${format.money(refund.amount)} recorded`);
+  };
+
+  return (
+    <HandoverSheet
+      title="Record refund"
+      subtitle={subtitle}
+      handover={handover}
+      refusal={refusal}
+      outcome={
+        ledger.cancelled ? (
+          <FigureLine strong label="You keep" value={result ? format.money(result.paid) : '—'} />
+        ) : (
+          <BalanceAfter figures={result} />
+        )
+      }
+      action={
+        <Button
+          label={`Refund ${typed ? format.money(typed.amount) : ''}`.trim()}
+          busy={handover.busy}
+          onPress={() => handover.submit(save)}
+        />
+      }
+    >
+      <MoneyEntry large name="amount" label="Amount" hint={`${format.money(figures.paid)} has been paid.`} />
+      {document.kind === 'invoice' && !ledger.cancelled && !onlyOverpayment && (
+        <Choices
+          look="tiles"
+          label="After the refund"
+          choices={REASONS}
+          value={reason}
+          onChange={setReason}
+        />
+      )}
+      <HandoverDetails />
+    </HandoverSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { field } from '@baker/domain';
+import { reminderText, whatsAppNumber } from '@baker/paperwork';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { closeSheet } from '@/components/overlays';
+import { Sheet } from '@/components/Sheet';
+import { toastDone } from '@/components/toast';
+import { useFormat } from '@/data/business';
+import { useToday } from '@/data/today';
+import { TextEntry } from '@/forms/TextEntry';
+import { useSubmit } from '@/forms/useSubmit';
+import { shareText } from '@/platform/share';
+import { openWhatsApp } from '@/platform/whatsapp';
+import type { DocumentSheetProps } from './SheetFor';
+
+const reminderForm = z.object({ message: field.longText.min(1, 'Write a message.') });
+
+export function ReminderSheet({ detail, subtitle }: DocumentSheetProps): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const form = useForm({
+    resolver: zodResolver(reminderForm),
+    defaultValues: { message: reminderText(detail, format, today) },
+  });
+  const { submit, failure } = useSubmit(form);
+
+  const send = (by: 'whatsApp' | 'shareSheet'): void =>
+    submit(async ({ message }) => {
+      const opened = by === 'whatsApp' && (await openWhatsApp(message, whatsAppNumber(detail.client.phone)));
+      const outcome = opened ? 'shared' : await shareText(message);
+      if (outcome === 'dismissed') return;
+      closeSheet();
+      if (outcome === 'copied') toastDone('Reminder copied');
+    });
+
+  return (
+    <FormProvider {...form}>
+      <Sheet
+        title="Send a reminder"
+        subtitle={subtitle}
+        changed={form.formState.isDirty}
+        foot={
+          <>
+            {failure !== undefined && <Notice tone="bad" message={failure} />}
+            <Row gap="sm">
+              <Button
+                grow
+                kind="secondary"
+                icon="share-outline"
+                label="Share"
+                onPress={() => send('shareSheet')}
+              />
+              <Button grow icon="logo-whatsapp" label="WhatsApp" onPress={() => send('whatsApp')} />
+            </Row>
+          </>
+        }
+      >
+        <TextEntry
+          multiline
+          tall
+          name="message"
+          label="Message"
+          hint={
+            detail.business.howToPay === undefined
+              ? 'Add “How to pay” in Business settings, and it goes on every reminder.'
+              : undefined
+          }
+        />
+      </Sheet>
+    </FormProvider>
+  );
+}

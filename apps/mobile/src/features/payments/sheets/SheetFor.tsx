@@ -1,0 +1,47 @@
+import type { PaymentMethod } from '@baker/domain';
+import type { DocumentDetail } from '@baker/store';
+import type { ReactElement, ReactNode } from 'react';
+import { both, dataOf, NotLoaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { openSheet } from '@/components/overlays';
+import { Sheet } from '@/components/Sheet';
+import { dotted } from '@/components/words';
+import { useRead } from '@/data/store';
+
+export interface DocumentSheetProps {
+  detail: DocumentDetail;
+  /** "INV-0007 · Corner Café" */
+  subtitle: string;
+  lastMethod: PaymentMethod;
+}
+
+interface Props {
+  documentId: string;
+  draw: (props: DocumentSheetProps) => ReactElement;
+}
+
+function SheetFor({ documentId, draw }: Props): ReactNode {
+  const query = both(useRead('document', documentId), useRead('lastMethod'));
+  const [detail, lastMethod] = dataOf(query) ?? [];
+  if (detail && lastMethod) {
+    return draw({
+      detail,
+      lastMethod,
+      subtitle: dotted(detail.statement.document.number, detail.client.name),
+    });
+  }
+  return (
+    <Sheet title="Opening">
+      {detail === null ? (
+        <Notice tone="bad" message="That quote or invoice has been deleted." />
+      ) : (
+        <NotLoaded query={query} />
+      )}
+    </Sheet>
+  );
+}
+
+/** Opens a sheet that follows its document's figures for as long as it is open. */
+export function openSheetFor(documentId: string, draw: Props['draw']): void {
+  openSheet(<SheetFor documentId={documentId} draw={draw} />);
+}

@@ -1,0 +1,81 @@
+import { type Client, type PaymentMethod, spreadShares } from '@baker/domain';
+import type { DocumentRow } from '@baker/store';
+import { type ReactElement, useState } from 'react';
+import { AmountRow } from '@/components/AmountRow';
+import { Button } from '@/components/Button';
+import { FigureLine } from '@/components/Figures';
+import { both, dataOf, NotLoaded } from '@/components/Loaded';
+import { closeSheet } from '@/components/overlays';
+import { Sheet } from '@/components/Sheet';
+import { toastDone } from '@/components/toast';
+import { useFormat } from '@/data/business';
+import { useRead, useRun } from '@/data/store';
+import { trial } from '@/data/trial';
+import { MoneyEntry } from '@/forms/TextEntry';
+import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
+import { totalOwed } from '../owed-view';
+import { spreadView } from '../spread-view';
+import { type TippedHandover, useHandover } from '../useHandover';
+
+const TITLE = 'Spread a payment';
+
+function SpreadForm(props: {
+  client: Client;
+  invoices: DocumentRow[];
+  lastMethod: PaymentMethod;
+}): ReactElement {
+  const { client, lastMethod } = props;
+  const format = useFormat();
+  const run = useRun();
+  // Held as they were, so that the shares do not jump while the saved sheet slides away.
+  const [invoices] = useState(props.invoices);
+  const handover = useHandover({ amount: totalOwed(invoices), method: lastMethod });
+  const { typed } = handover;
+  const { result, refusal } = trial(typed, ({ amount }) =>
+    spreadShares(
+      amount,
+      invoices.map(({ owed }) => owed),
+    ),
+  );
+  const view = spreadView(invoices, result, format);
+
+  const save = async (payment: TippedHandover): Promise<void> => {
+    await run('spreadPayment', { clientId: client.id, payment });
+    closeSheet();
+    toastDone(`${format.money(payment.amount)} recorded for ${client.name}`);
+  };
+
+  return (
+    <HandoverSheet
+      title={TITLE}
+      subtitle={`${client.name}, earliest due first`}
+      handover={handover}
+      refusal={refusal}
+      outcome={<FigureLine strong label="Owes after" value={view.owedAfter} />}
+      action={
+        <Button
+          label={`Record ${typed ? format.money(typed.amount) : 'payment'}`}
+          busy={handover.busy}
+          onPress={() => handover.submit(save)}
+        />
+      }
+    >
+      <MoneyEntry large name="amount" label="Amount" />
+      {view.shares.map(({ id, number, due, share, left }) => (
+        <AmountRow key={id} testID="share" title={number} detail={due} amount={share} outcome={left} />
+      ))}
+      <HandoverDetails />
+    </HandoverSheet>
+  );
+}
+
+export function SpreadPaymentSheet({ client }: { client: Client }): ReactElement {
+  const query = both(useRead('openInvoices', { clientId: client.id }), useRead('lastMethod'));
+  const loaded = dataOf(query);
+  if (loaded) return <SpreadForm client={client} invoices={loaded[0]} lastMethod={loaded[1]} />;
+  return (
+    <Sheet title={TITLE}>
+      <NotLoaded query={query} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { type Formatter, type Money, sumMoney } from '@baker/domain';
+import type { DocumentRow } from '@baker/store';
+import { totalOwed } from './owed-view';
+
+export interface SpreadView {
+  shares: Record<'id' | 'number' | 'due' | 'share' | 'left', string>[];
+  owedAfter: string;
+}
+
+/** `shares` is absent while the amount cannot be spread. */
+export function spreadView(
+  invoices: readonly DocumentRow[],
+  shares: readonly Money[] | undefined,
+  format: Formatter,
+): SpreadView {
+  return {
+    owedAfter: shares ? format.money(totalOwed(invoices) - sumMoney(shares)) : '—',
+    shares: invoices.map(({ id, number, dueDate, owed }, position) => {
+      const share = shares?.[position];
+      return {
+        id,
+        number,
+        due: dueDate === null ? 'No due date' : `Due ${format.day(dueDate)}`,
+        share: share === undefined ? '—' : format.money(share),
+        left: share === owed ? 'Paid in full' : `${format.money(owed - (share ?? 0))} left`,
+      };
+    }),
+  };
+}

@@ -1,0 +1,69 @@
+import type { Day } from '@baker/domain';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { type Choice, Choices } from '@/components/Choices';
+import { Picker } from '@/components/Picker';
+import { useFormat } from '@/data/business';
+import { DayInput } from '@/platform/DayInput';
+import { type FieldProps, Labelled } from './Labelled';
+
+interface Props<Value> extends FieldProps {
+  /** For a field that other fields follow. */
+  onChosen?: (value: Value, before: Value) => void;
+}
+
+interface ListProps<Value> extends Props<Value> {
+  choices: readonly Choice<Value>[];
+}
+
+interface Bound<Value> {
+  frame: Pick<FieldProps, 'label' | 'hint'> & { error: string | undefined };
+  control: { label: string; value: Value; invalid: boolean; onChange: (value: Value) => void };
+}
+
+function useChoice<Value extends string>({
+  name,
+  label,
+  spoken,
+  hint,
+  onChosen,
+}: Props<Value>): Bound<Value> {
+  const { field, fieldState } = useController<Record<string, string>>({ name });
+  const value = field.value as Value;
+  const onChange = (chosen: Value): void => {
+    field.onChange(chosen);
+    onChosen?.(chosen, value);
+  };
+  return {
+    frame: { label, hint, error: fieldState.error?.message },
+    control: { label: spoken ?? label, value, invalid: fieldState.invalid, onChange },
+  };
+}
+
+/** A few choices, all in sight. */
+export function SegmentEntry<Value extends string>(props: ListProps<Value>): ReactElement {
+  const { frame, control } = useChoice(props);
+  return (
+    <Labelled {...frame}>
+      <Choices {...control} choices={props.choices} />
+    </Labelled>
+  );
+}
+
+export function PickerEntry<Value extends string>(props: ListProps<Value>): ReactElement {
+  const { frame, control } = useChoice(props);
+  return (
+    <Labelled {...frame}>
+      <Picker {...control} choices={props.choices} />
+    </Labelled>
+  );
+}
+
+export function DayEntry(props: Props<Day>): ReactElement {
+  const { frame, control } = useChoice(props);
+  return (
+    <Labelled {...frame}>
+      <DayInput {...control} show={useFormat().day} />
+    </Labelled>
+  );
+}

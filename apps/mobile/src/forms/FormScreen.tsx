@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import type { Submit } from './useSubmit';
+
+interface Props<Typed extends FieldValues, Values> {
+  title: string;
+  subtitle?: string;
+  tools?: ReactNode;
+  form: UseFormReturn<Typed, unknown, Values>;
+  saving: Submit<Values>;
+  saveLabel?: string;
+  /** Sits in the pill before the save button. */
+  summary?: ReactNode;
+  onSave: (values: Values) => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function FormScreen<Typed extends FieldValues, Values>(props: Props<Typed, Values>): ReactElement {
+  const { form, saving, saveLabel = 'Save', summary, onSave, ...screen } = props;
+  return (
+    <FormProvider {...form}>
+      <Screen
+        {...screen}
+        notice={saving.failure !== undefined && <Notice tone="bad" message={saving.failure} />}
+        actions={
+          <>
+            {summary}
+            <Button grow label={saveLabel} busy={saving.busy} onPress={() => saving.submit(onSave)} />
+          </>
+        }
+      />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Stack } from '@/components/layout';
+import { Text } from '@/components/Text';
+
+export interface FieldProps {
+  /** The value's path in the form. */
+  name: string;
+  label: string;
+  /** For a screen reader, where rows repeat one label. */
+  spoken?: string;
+  hint?: string;
+}
+
+interface Props extends Pick<FieldProps, 'label' | 'hint'> {
+  error: string | undefined;
+  children: ReactNode;
+}
+
+export function Labelled({ label, hint, error, children }: Props): ReactElement {
+  return (
+    <Stack gap="xs">
+      <Text aria-hidden type="tag" tone="second">
+        {label}
+      </Text>
+      {children}
+      {error !== undefined ? (
+        <Text role="alert" aria-live="polite" type="tag" tone="bad">
+          {error}
+        </Text>
+      ) : (
+        hint !== undefined && (
+          <Text type="caption" tone="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </Stack>
+  );
+}
+
+/** Lines a button up with the box of the labelled field beside it. */
+export function BesideField({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Stack gap="xs">
+      <Text aria-hidden type="tag">
+        {'\u00a0'}
+      </Text>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,51 @@
+import { type Formatter, type NumberKind, readTypedNumber, toMoney } from '@baker/domain';
+import { z } from 'zod';
+
+type FromText<Output> = z.ZodType<Output, string>;
+
+/** What was typed, through the one number reader, and then through the record's own rule for the field. */
+export function numberInput(
+  format: Formatter,
+  kind: NumberKind,
+  rule: FromText<string> = z.string(),
+): FromText<string> {
+  return z
+    .string()
+    .transform((typed, context) => {
+      const read = readTypedNumber(typed, kind, format);
+      if (read.ok) return read.value;
+      context.addIssue({ code: 'custom', message: read.message });
+      return z.NEVER;
+    })
+    .pipe(rule);
+}
+
+export function wholeInput(format: Formatter, rule: z.ZodType<number, number>): FromText<number> {
+  return numberInput(format, 'whole').transform(Number).pipe(rule);
+}
+
+/** A field that may be left blank. */
+export function orBlank<Output>(input: FromText<Output>): FromText<Output | undefined> {
+  return z
+    .string()
+    .transform((typed): string | undefined => (typed.trim() === '' ? undefined : typed))
+    .pipe(input.optional());
+}
+
+export function orZero(input: FromText<string>): FromText<string> {
+  return orBlank(input).transform((value) => value ?? '0');
+}
+
+/** A stored number for filling a field. One that is absent leaves the field blank. */
+export function typedOrBlank(format: Formatter, stored: string | undefined): string {
+  return stored === undefined ? '' : format.number(stored);
+}
+
+/** The same for a field where blank means 0. */
+export function typedUnlessZero(format: Formatter, stored: string | undefined): string {
+  return typedOrBlank(format, stored !== undefined && /[1-9]/.test(stored) ? stored : undefined);
+}
+
+export function typedAmount(format: Formatter, stored: string | undefined): string {
+  return stored === undefined ? '' : format.typedMoney(toMoney(stored));
+}

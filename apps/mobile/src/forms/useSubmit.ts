@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useFormat } from '@/data/business';
+import { describeFailure } from '@/data/failure';
+import { buzz } from '@/platform/buzz';
+
+export interface Submit<Values> {
+  /** Checks the form and, if it is sound, hands its values to `save`. Whatever happens, what was typed stays. */
+  submit: (save: (values: Values) => Promise<unknown>) => void;
+  busy: boolean;
+  failure: string | undefined;
+}
+
+export function useSubmit<Typed extends FieldValues, Values>(
+  form: UseFormReturn<Typed, unknown, Values>,
+): Submit<Values> {
+  const format = useFormat();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string>();
+
+  // A failure speaks of what was typed then, so it goes once that changes.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setFailure(undefined),
+      }),
+    [form],
+  );
+
+  const fail = (message: string): void => {
+    buzz('Error');
+    setFailure(message);
+  };
+  const submit = (save: (values: Values) => Promise<unknown>): void => {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setFailure(undefined);
+    form
+      .handleSubmit(save, () => fail('Check the marked fields.'))()
+      .catch((error: unknown) => fail(describeFailure(error, format)))
+      .finally(() => {
+        running.current = false;
+        setBusy(false);
+      });
+  };
+  return { submit, busy, failure };
+}

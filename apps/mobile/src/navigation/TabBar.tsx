@@ -1,0 +1,56 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { column, radius, raised, size, space, themedStyles } from '@/theme';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, { idle: IconName; chosen: IconName }> = {
+  Home: { idle: 'home-outline', chosen: 'home' },
+  Invoices: { idle: 'document-text-outline', chosen: 'document-text' },
+  Costing: { idle: 'calculator-outline', chosen: 'calculator' },
+  More: { idle: 'grid-outline', chosen: 'grid' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
+      <View role="tablist" style={styles.pill}>
+        {state.routes.map(({ key, name, params }, position) => {
+          const chosen = position === state.index;
+          const tone = chosen ? 'onAccent' : 'second';
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => navigation.navigate(name, params)}
+              style={[styles.tab, chosen && styles.chosen]}
+            >
+              <Icon name={ICONS[name as keyof TabRoutes][chosen ? 'chosen' : 'idle']} tone={tone} />
+              <Text type="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {name}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  dock: { ...column, position: 'absolute', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  pill: {
+    ...raised(palette),
+    flexDirection: 'row',
+    height: size.tabBar,
+    padding: space.xs,
+    borderRadius: radius.pill,
+  },
+  tab: { flex: 1, alignItems: 'center', borderRadius: radius.pill },
+  chosen: { backgroundColor: palette.accent },
+}));

@@ -1,0 +1,7 @@
+import Constants from 'expo-constants';
+
+/** The computer that serves the app during development. A store build has none. */
+export function appHost(): string | undefined {
+  const { hostUri } = Constants.expoConfig ?? {};
+  return hostUri ? new URL(`http://${hostUri}`).hostname : undefined;
+}

@@ -1,0 +1,3 @@
+export function appHost(): string | undefined {
+  return location.hostname;
+}

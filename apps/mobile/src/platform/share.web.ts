@@ -1,0 +1,34 @@
+import type { Printable } from '@baker/paperwork';
+
+const FRAME_ID = 'print-frame';
+
+/** A browser makes PDFs in its print dialog, and names them after the page's title. */
+export async function sharePdf({ fileName, html }: Printable): Promise<void> {
+  document.getElementById(FRAME_ID)?.remove();
+  const frame = Object.assign(document.createElement('iframe'), {
+    id: FRAME_ID,
+    title: fileName,
+    srcdoc: html,
+  });
+  frame.style.cssText = 'position:fixed;visibility:hidden';
+  await new Promise((loaded) => {
+    frame.onload = loaded;
+    document.body.append(frame);
+  });
+  const { title } = document;
+  document.title = frame.contentDocument?.title ?? title;
+  frame.contentWindow?.print();
+  document.title = title;
+}
+
+export function shareCsv({ fileName, text }: { fileName: string; text: string }): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+  return Promise.resolve();
+}
+
+export async function shareText(message: string): Promise<'copied'> {
+  await navigator.clipboard.writeText(message);
+  return 'copied';
+}
