@@ -60,9 +60,10 @@ export class Baker {
     const tab = this.page.getByRole('tab', { name });
     await this.sheetGone();
     await expect(async () => {
-      if (!(await tab.isVisible())) await this.button('Back').click({ timeout: 1000 });
-      await tab.click({ timeout: 300 });
-    }).toPass({ intervals: [0] });
+      if (!(await tab.isVisible())) await this.button('Back').click({ timeout: 3000 });
+      expect(await tab.isVisible()).toBe(true);
+    }).toPass({ intervals: [100], timeout: 30_000 });
+    await tab.click();
   }
 
   async more(name: string) {

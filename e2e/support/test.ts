@@ -13,6 +13,8 @@ function findChromium() {
 
 export const test = base.extend<{ baker: Baker }, { api: Awaited<ReturnType<typeof startApi>> }>({
   api: [
+    // Playwright reads a fixture's needs from this pattern, so it has to be there.
+    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const api = await startApi({ env: { SIGN_IN_TRIES_PER_MINUTE: '1000' } });
       await provide(api);

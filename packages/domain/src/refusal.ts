@@ -47,13 +47,20 @@ export class Refusal extends Error {
   }
 }
 
-/** The refusal that a rule would give, so that a form can say so before saving. */
-export function refusalFrom(rule: () => unknown): Refusal | undefined {
+export interface Trial<Result> {
+  result?: Result;
+  refusal?: Refusal;
+}
+
+/** Runs a rule on what is typed so far, to show its result or its refusal before anything is saved. */
+export function trial<Input, Result>(
+  input: Input | undefined,
+  rule: (input: Input) => Result,
+): Trial<Result> {
   try {
-    rule();
-    return undefined;
+    return input === undefined ? {} : { result: rule(input) };
   } catch (error) {
-    if (error instanceof Refusal) return error;
+    if (error instanceof Refusal) return { refusal: error };
     throw error;
   }
 }

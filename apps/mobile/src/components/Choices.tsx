@@ -10,6 +10,10 @@ export interface Choice<Value> {
   detail?: string;
 }
 
+export function namedChoices(records: readonly { id: string; name: string }[]): Choice<string>[] {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
 interface Props<Value> {
   label: string;
   choices: readonly Choice<Value>[];

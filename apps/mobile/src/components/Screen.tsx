@@ -40,7 +40,7 @@ export function Screen(props: Props): ReactElement {
   const isPushed = use(NavigationRouteContext) !== undefined && use(BottomTabBarHeightContext) === undefined;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <OfflineNotice message={props.offlineMessage ?? 'Offline. Your work is saved on this phone.'} />
       <Row gap="xs" style={[styles.header, isPushed && styles.pushedHeader]}>
         {isPushed && <RoundButton label="Back" icon="chevron-back" onPress={() => navigation?.goBack()} />}
@@ -102,7 +102,7 @@ export function ScreenOf<Data>(props: {
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.canvas },
   header: { ...column, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
-  pushedHeader: { paddingHorizontal: space.xs, paddingTop: space.sm },
+  pushedHeader: { paddingLeft: space.xs, paddingRight: space.sm, paddingTop: space.sm },
   fixed: { ...column, flex: 1 },
   content: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
   foot: { ...column, paddingHorizontal: space.lg, paddingTop: space.xs },

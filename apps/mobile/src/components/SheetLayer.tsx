@@ -4,13 +4,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ARRIVE, LEAVE } from '@/motion/timing';
+import { useShown } from '@/motion/useShown';
 import { onBackKey } from '@/platform/back-key';
 import { column, radius, size, space, themedStyles } from '@/theme';
 import { Behind } from './Behind';
 import { closeSheet, confirmDiscard, useOverlays } from './overlays';
+import { TapShield } from './TapShield';
 
-// The second half of a double tap would land on whatever has just appeared under the thumb.
-const DOUBLE_TAP_MS = 350;
 const DRAG_TO_CLOSE = 80;
 
 interface SheetControls {
@@ -31,9 +31,9 @@ function SlidingPanel({ closing, children }: { closing: boolean; children: React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const shown = useSharedValue(0);
+  const shown = useShown(closing);
   const dragged = useSharedValue(0);
-  const [settled, setSettled] = useState(false);
+
   const [changed, setChanged] = useState(false);
 
   const controls = useMemo<SheetControls>(
@@ -48,11 +48,10 @@ function SlidingPanel({ closing, children }: { closing: boolean; children: React
   useEffect(() => (isAsking ? undefined : onBackKey(controls.dismiss)), [controls, isAsking]);
 
   useEffect(() => {
-    shown.set(withTiming(closing ? 0 : 1, closing ? LEAVE : ARRIVE));
-    const finish = closing ? () => useOverlays.setState({ sheet: undefined }) : () => setSettled(true);
-    const timer = setTimeout(finish, closing ? LEAVE.duration + 100 : DOUBLE_TAP_MS);
+    if (!closing) return;
+    const timer = setTimeout(() => useOverlays.setState({ sheet: undefined }), LEAVE.duration + 100);
     return () => clearTimeout(timer);
-  }, [closing, shown]);
+  }, [closing]);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -61,16 +60,14 @@ function SlidingPanel({ closing, children }: { closing: boolean; children: React
       dragged.set(withTiming(0, ARRIVE));
       if (translationY > DRAG_TO_CLOSE) controls.dismiss();
     });
-  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
+
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - shown.get()) * height + dragged.get() }],
   }));
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Animated.View style={[styles.scrim, fade]}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={controls.dismiss} />
-      </Animated.View>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={controls.dismiss} />
       <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + space.lg }]}>
         <Animated.View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.lg) }, slide]}>
           <View style={styles.handle} />
@@ -80,11 +77,16 @@ function SlidingPanel({ closing, children }: { closing: boolean; children: React
           </GestureDetector>
         </Animated.View>
       </KeyboardAvoidingView>
-      {(closing || !settled) && (
-        <Pressable aria-hidden tabIndex={-1} testID="tap-shield" style={StyleSheet.absoluteFill} />
-      )}
+      <TapShield key={String(closing)} />
     </View>
   );
+}
+
+/** Apart from the panel, so that it stays put while one sheet gives way to the next. */
+function Scrim({ closing }: { closing: boolean }): ReactElement {
+  const shown = useShown(closing);
+  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
+  return <Animated.View style={[useStyles().scrim, fade]} />;
 }
 
 /** Draws the open sheet over its children. */
@@ -95,6 +97,7 @@ export function SheetLayer({ children }: { children: ReactNode }): ReactElement 
   return (
     <>
       <Behind covered={sheet !== undefined && !sheet.closing}>{children}</Behind>
+      {sheet && <Scrim closing={sheet.closing} />}
       {sheet && (
         <SlidingPanel key={sheet.serial} closing={sheet.closing}>
           {sheet.content}
@@ -105,7 +108,6 @@ export function SheetLayer({ children }: { children: ReactNode }): ReactElement 
 }
 
 const useStyles = themedStyles((palette) => ({
-  fill: { flex: 1 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {

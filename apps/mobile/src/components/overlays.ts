@@ -27,14 +27,21 @@ export function openSheet(content: ReactElement): void {
   useOverlays.setState({ sheet: { serial: ++sheetsOpened, content, closing: false } });
 }
 
+/** Answers no to an open question, whose subject has gone. */
+export function withdrawQuestion(): void {
+  useOverlays.getState().question?.answer(false);
+}
+
 export function closeSheet(): void {
+  withdrawQuestion();
   Keyboard.dismiss();
+  Toast.hide();
   useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, closing: true } }));
 }
 
 export function confirm(question: Question): Promise<boolean> {
   Keyboard.dismiss();
-  useOverlays.getState().question?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (yes: boolean): void => {
       useOverlays.setState({ question: undefined });

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Platform, type TextInputProps } from 'react-native';
+import { TextInput as NativeInput, Platform, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
 import { font, radius, size, space, themedStyles, typeScale, usePalette } from '@/theme';
 import { type FieldProps, Labelled } from './Labelled';
@@ -44,8 +46,13 @@ export function TextEntry({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController<Record<string, string>>({ name });
-  const affix = (text: string | undefined): ReactElement | undefined =>
-    text === undefined ? undefined : <TextInput.Affix text={text} textStyle={styles.affix} />;
+  // Paper's own affixes vanish while the field is empty, which is when the unit is needed.
+  const affix = (text: string | undefined): ReactNode =>
+    text !== undefined && (
+      <Text aria-hidden type={large ? 'figure' : 'input'} tone="muted" style={styles.affix}>
+        {text}
+      </Text>
+    );
   return (
     <Labelled label={label} hint={hint} error={error?.message}>
       <TextInput
@@ -59,9 +66,15 @@ export function TextEntry({
         onChangeText={onChange}
         onBlur={onBlur}
         error={error !== undefined}
-        left={affix(before)}
-        right={affix(after)}
+        render={({ style, ...input }) => (
+          <Row gap="sm" style={styles.inside}>
+            {affix(before)}
+            <NativeInput {...input} style={[style, styles.input]} />
+            {affix(after)}
+          </Row>
+        )}
         placeholderTextColor={palette.muted}
+        maxFontSizeMultiplier={1.6}
         style={[styles.box, !passed.multiline && styles.oneLine, large && styles.largeBox]}
         contentStyle={[passed.multiline && styles.lines, tall && styles.tall, large && styles.largeText]}
         outlineStyle={styles.outline}
@@ -92,5 +105,7 @@ const useStyles = themedStyles((palette) => ({
   largeBox: { height: size.tabBar, fontSize: typeScale.page.fontSize },
   largeText: { fontFamily: font.semibold, fontVariant: ['tabular-nums'] },
   outline: { borderRadius: radius.lg },
-  affix: { color: palette.muted },
+  inside: { paddingHorizontal: space.md },
+  input: { flexShrink: 1, flexBasis: 0, minWidth: 0, paddingHorizontal: 0 },
+  affix: { flexShrink: 0 },
 }));

@@ -41,9 +41,9 @@ export function typedOrBlank(format: Formatter, stored: string | undefined): str
   return stored === undefined ? '' : format.number(stored);
 }
 
-/** The same for a field where blank means 0. */
-export function typedUnlessZero(format: Formatter, stored: string | undefined): string {
-  return typedOrBlank(format, stored !== undefined && /[1-9]/.test(stored) ? stored : undefined);
+/** For a field where blank means 0. */
+export function unlessZero(stored: string | undefined): string | undefined {
+  return stored !== undefined && /[1-9]/.test(stored) ? stored : undefined;
 }
 
 export function typedAmount(format: Formatter, stored: string | undefined): string {

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { confirmDiscard } from '@/components/overlays';
+import { confirmDiscard, withdrawQuestion } from '@/components/overlays';
 
 /** Asks before a changed form is left. After saving, leave through the function that this returns. */
 export function useLeaveGuard(changed: boolean): (go?: () => void) => void {
@@ -14,6 +14,7 @@ export function useLeaveGuard(changed: boolean): (go?: () => void) => void {
     // A double tap on Save must not go back twice.
     if (finished.current) return;
     finished.current = true;
+    withdrawQuestion();
     go();
   };
 }

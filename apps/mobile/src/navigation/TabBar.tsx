@@ -17,7 +17,7 @@ const ICONS: Record<keyof TabRoutes, { idle: IconName; chosen: IconName }> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
+    <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
       <View role="tablist" style={styles.pill}>
         {state.routes.map(({ key, name, params }, position) => {
           const chosen = position === state.index;

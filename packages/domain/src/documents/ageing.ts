@@ -3,17 +3,17 @@ import type { Money } from '../numbers/money';
 
 export interface Dues {
   owed: Money;
-  dueDate?: Day;
+  dueDate?: Day | null;
   depositDue: Money;
-  depositDueDate?: Day;
+  depositDueDate?: Day | null;
 }
 
 export function isOverdue({ owed, dueDate }: Pick<Dues, 'owed' | 'dueDate'>, today: Day): boolean {
-  return owed > 0 && dueDate !== undefined && dueDate < today;
+  return owed > 0 && !!dueDate && dueDate < today;
 }
 
 export function isDepositLate({ depositDue, depositDueDate }: Dues, today: Day): boolean {
-  return depositDue > 0 && depositDueDate !== undefined && depositDueDate < today;
+  return depositDue > 0 && !!depositDueDate && depositDueDate < today;
 }
 
 /** Most pressing first. */
@@ -21,7 +21,7 @@ export const AGE_GROUPS = ['over60', 'over30', 'late', 'depositLate', 'thisWeek'
 export type AgeGroup = (typeof AGE_GROUPS)[number];
 
 export function ageGroupOf(dues: Dues, today: Day): AgeGroup {
-  const daysLate = dues.dueDate === undefined ? -Infinity : daysBetween(dues.dueDate, today);
+  const daysLate = dues.dueDate ? daysBetween(dues.dueDate, today) : -Infinity;
   if (daysLate > 60) return 'over60';
   if (daysLate > 30) return 'over30';
   if (daysLate > 0) return 'late';

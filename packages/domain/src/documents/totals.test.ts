@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { refusalFrom } from '../../test/refusal-from';
 import { seeded } from '../../test/seeded';
-import { refusalFrom } from '../refusal';
 import { type Charges, documentTotals } from './totals';
 
 function decimal(scaled: bigint, places: number) {

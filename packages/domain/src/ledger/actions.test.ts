@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { refusalFrom } from '../../test/refusal-from';
 import { goodwillWriteOffId } from '../ids';
-import { refusalFrom } from '../refusal';
 import { entriesFor } from './actions';
 import { type Ledger, ledgerFigures, ledgerLines, withEntries } from './figures';
 import { splitAsTip, suggestedAmounts } from './suggestions';

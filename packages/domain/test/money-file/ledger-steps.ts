@@ -6,10 +6,10 @@ import {
   type LedgerAction,
   ledgerFigures,
   moneyText,
-  refusalFrom,
   toMoney,
   withEntries,
 } from '../../src';
+import { refusalFrom } from '../refusal-from';
 import { amountsAsText } from './figures-as-text';
 
 const TODAY = '2027-01-06';

@@ -98,7 +98,7 @@ export const QUOTE: Partial<SalesDocument> = {
 /** The words on a page, still escaped, with one space between them. */
 export function wordsOf({ html }: { html: string }): string {
   return html
-    .slice(html.indexOf('<main>'))
+    .slice(html.indexOf('<main'))
     .replace(/<\/?bdi>/g, '')
     .replace(/<[^>]*>/g, ' ')
     .replace(/\s+/g, ' ')

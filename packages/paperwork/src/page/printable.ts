@@ -33,7 +33,7 @@ export function printable(name: string, body: Content, { format, paper, today }:
         ${STYLES} ${paperStyles(paper, stem)}
       </head>
       <body>
-        <main>
+        <main aria-label="${stem}">
           ${body}
           <p class="prepared">Prepared on <bdi>${format.day(today)}</bdi></p>
         </main>

@@ -1,7 +1,9 @@
 import type { Client, Money } from '@baker/domain';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { QueryContext } from '../context';
-import { contains, sumOf } from './sql';
+import type { Tables } from '../database/tables';
+import { byName, type NameSearch } from '../records/read';
+import { sumOf } from './sql';
 
 export interface ClientAccount {
   client: Client;
@@ -16,43 +18,26 @@ function clientSum(column: 'owed' | 'paid' | 'toRefund'): RawBuilder<Money> {
   return sql<Money>`(select ${sumOf(column)} from documentFigures where clientId = records.id)`;
 }
 
-async function accounts(
-  { db }: QueryContext,
-  wanted: { id: string } | { search: string; limit: number },
-): Promise<ClientAccount[]> {
-  const all = db
-    .selectFrom('records')
+async function accounts(records: SelectQueryBuilder<Tables, 'records', object>): Promise<ClientAccount[]> {
+  const rows = await records
     .select([
       'body',
       clientSum('owed').as('owed'),
       clientSum('paid').as('spent'),
       clientSum('toRefund').as('toRefund'),
     ])
-    .where('type', '=', 'clients');
-  const query =
-    'id' in wanted
-      ? all.where('id', '=', wanted.id)
-      : all
-          .where('nameKey', 'is not', null)
-          .where('deletedAt', 'is', null)
-          .where(contains('nameKey', wanted.search))
-          .orderBy('nameKey')
-          .limit(wanted.limit);
-  return (await query.execute()).map(({ body, ...sums }) => ({
-    client: JSON.parse(body) as Client,
-    ...sums,
-  }));
+    .execute();
+  return rows.map(({ body, ...sums }) => ({ client: JSON.parse(body) as Client, ...sums }));
 }
 
-export function clients(
-  context: QueryContext,
-  wanted: { search: string; limit: number },
-): Promise<ClientAccount[]> {
-  return accounts(context, wanted);
+export function clients(context: QueryContext, wanted: NameSearch): Promise<ClientAccount[]> {
+  return accounts(byName(context, 'clients', wanted));
 }
 
-export async function client(context: QueryContext, id: string): Promise<ClientAccount | null> {
-  return (await accounts(context, { id }))[0] ?? null;
+export async function client({ db }: QueryContext, id: string): Promise<ClientAccount | null> {
+  return (
+    (await accounts(db.selectFrom('records').where('type', '=', 'clients').where('id', '=', id)))[0] ?? null
+  );
 }
 
 /** For a picker: every client who is not archived, and the one already chosen even if they are. */

@@ -6,8 +6,17 @@ import {
   type StockItem,
   stockOnHand,
 } from '@baker/domain';
+import { sql } from 'kysely';
 import type { QueryContext } from '../context';
-import { readByName, readChildren, readRecord, requireBusiness } from '../records/read';
+import {
+  readByName,
+  readChildren,
+  readRecord,
+  requireBusiness,
+  byName,
+  type NameSearch,
+  readRecords,
+} from '../records/read';
 
 export interface StockLevel {
   item: StockItem;
@@ -19,13 +28,22 @@ export function stockItems(context: QueryContext): Promise<StockItem[]> {
   return readByName(context, 'stockItems');
 }
 
-export async function stockLevels(context: QueryContext): Promise<StockLevel[]> {
-  const rows = await context.db.selectFrom('stockLevels').selectAll().execute();
-  const cached = new Map(rows.map((row) => [row.id, row]));
-  return (await stockItems(context)).map((item) => {
-    const level = cached.get(item.id);
-    return { item, onHand: level?.onHand ?? undefined, low: level?.low === 1 };
-  });
+export type StockFilter = StockItem['kind'] | 'low';
+
+export async function stockLevels(
+  context: QueryContext,
+  { only, ...wanted }: NameSearch & { only?: StockFilter } = {},
+): Promise<StockLevel[]> {
+  let query = byName(context, 'stockItems', wanted)
+    .leftJoin('stockLevels', 'stockLevels.id', 'records.id')
+    .select(['body', 'onHand', 'low']);
+  if (only)
+    query = only === 'low' ? query.where('low', '=', 1) : query.where(sql`body ->> 'kind'`, '=', only);
+  return (await query.execute()).map(({ body, onHand, low }) => ({
+    item: JSON.parse(body) as StockItem,
+    onHand: onHand ?? undefined,
+    low: low === 1,
+  }));
 }
 
 export async function stockLevel(context: QueryContext, id: string): Promise<StockLevel | null> {
@@ -49,13 +67,24 @@ export interface PricedRecipe {
   pricing: RecipePricing;
 }
 
-export async function recipes(context: QueryContext): Promise<PricedRecipe[]> {
+async function priced(context: QueryContext, found: readonly Recipe[]): Promise<PricedRecipe[]> {
   const business = await requireBusiness(context);
-  const stock = new Map((await stockItems(context)).map((item) => [item.id, item]));
-  return (await readByName(context, 'recipes')).map((recipe) => ({
-    recipe,
-    pricing: priceFromStock(recipe, stock, business),
-  }));
+  const usedIds = new Set(found.flatMap(({ ingredients }) => ingredients.map((row) => row.stockItemId)));
+  const used = await readRecords(context, 'stockItems', [...usedIds]);
+  const stock = new Map(used.filter((item) => item.deletedAt === undefined).map((item) => [item.id, item]));
+  return found.map((recipe) => ({ recipe, pricing: priceFromStock(recipe, stock, business) }));
+}
+
+export async function recipes(context: QueryContext, wanted?: NameSearch): Promise<PricedRecipe[]> {
+  return priced(context, await readByName(context, 'recipes', wanted));
+}
+
+export async function pricedRecipe(context: QueryContext, id: string): Promise<PricedRecipe | null> {
+  return (await priced(context, await readRecords(context, 'recipes', [id])))[0] ?? null;
+}
+
+export function recipeNames(context: QueryContext): Promise<{ id: string; name: string }[]> {
+  return byName(context, 'recipes').select(['id', 'name']).$narrowType<{ name: string }>().execute();
 }
 
 export async function recipe(context: QueryContext, id: string): Promise<Recipe | null> {

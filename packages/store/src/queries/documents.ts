@@ -3,14 +3,17 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { QueryContext } from '../context';
 import type { DocumentFiguresTable, Tables } from '../database/tables';
 import { readRecord } from '../records/read';
+import { contains } from '../records/search-key';
 import { readSale, statementIn } from '../records/statements';
-import { clientNameOf, contains, UNKNOWN_CLIENT, ZERO } from './sql';
+import { clientNameOf, UNKNOWN_CLIENT, ZERO } from './sql';
 
 export interface DocumentRow extends DocumentFiguresTable {
   clientName: string;
 }
 
-function documentRows({ db }: QueryContext): SelectQueryBuilder<Tables, 'documentFigures', DocumentRow> {
+export function documentRows({
+  db,
+}: QueryContext): SelectQueryBuilder<Tables, 'documentFigures', DocumentRow> {
   return db
     .selectFrom('documentFigures')
     .selectAll()
@@ -50,18 +53,24 @@ export function documents(context: QueryContext, wanted: DocumentSearch): Promis
   return query.orderBy('issueDate', 'desc').orderBy('createdAt', 'desc').limit(limit).execute();
 }
 
-/** Invoices with a balance, earliest due first. */
+/** Narrows a query to the invoices with a balance, earliest due first. */
+export function earliestDueFirst<Row>(
+  query: SelectQueryBuilder<Tables, 'documentFigures', Row>,
+): SelectQueryBuilder<Tables, 'documentFigures', Row> {
+  return query
+    .where('owed', '>', ZERO)
+    .orderBy('dueDate', (order) => order.asc().nullsLast())
+    .orderBy('createdAt');
+}
+
 export function openInvoices(
   context: QueryContext,
   { clientId, limit }: { clientId?: string; limit?: number },
 ): Promise<DocumentRow[]> {
-  let query = documentRows(context).where('owed', '>', ZERO);
+  let query = earliestDueFirst(documentRows(context));
   if (clientId) query = query.where('clientId', '=', clientId);
   if (limit) query = query.limit(limit);
-  return query
-    .orderBy('dueDate', (order) => order.asc().nullsLast())
-    .orderBy('createdAt')
-    .execute();
+  return query.execute();
 }
 
 export interface DocumentDetail {

@@ -1,6 +1,16 @@
 export { business, hasDocuments } from './business';
 export { client, clientNames, clients } from './clients';
-export { lowStockCount, recipe, recipes, stockItems, stockLevel, stockLevels } from './costing';
+export {
+  lowStockCount,
+  pricedRecipe,
+  recipe,
+  recipeNames,
+  recipes,
+  stockItems,
+  stockLevel,
+  stockLevels,
+} from './costing';
 export { dashboard } from './dashboard';
 export { document, documents, openInvoices } from './documents';
+export { owedByAge } from './owed';
 export { lastMethod, takings, takingsTotals } from './takings';

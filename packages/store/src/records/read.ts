@@ -1,23 +1,30 @@
 import { type Business, type RecordOf, type RecordType, Refusal } from '@baker/domain';
+import type { SelectQueryBuilder } from 'kysely';
 import type { QueryContext } from '../context';
+import type { Tables } from '../database/tables';
+import { contains } from './search-key';
 
 export function parseBodies<Type extends RecordType>(rows: readonly { body: string }[]): RecordOf<Type>[] {
   return rows.map(({ body }) => JSON.parse(body) as RecordOf<Type>);
 }
 
 /** Deleted records too: an old invoice still names its archived client. */
-export async function readRecord<Type extends RecordType>(
+export async function readRecords<Type extends RecordType>(
   { db }: QueryContext,
+  type: Type,
+  ids: readonly string[],
+): Promise<RecordOf<Type>[]> {
+  return parseBodies<Type>(
+    await db.selectFrom('records').select('body').where('type', '=', type).where('id', 'in', ids).execute(),
+  );
+}
+
+export async function readRecord<Type extends RecordType>(
+  context: QueryContext,
   type: Type,
   id: string,
 ): Promise<RecordOf<Type> | undefined> {
-  const rows = await db
-    .selectFrom('records')
-    .select('body')
-    .where('type', '=', type)
-    .where('id', '=', id)
-    .execute();
-  return parseBodies<Type>(rows)[0];
+  return (await readRecords(context, type, [id]))[0];
 }
 
 export async function readChildren<Type extends RecordType>(
@@ -35,21 +42,33 @@ export async function readChildren<Type extends RecordType>(
   );
 }
 
-/** Every record of a named type that is not deleted, in order of name. */
-export async function readByName<Type extends RecordType>(
+export interface NameSearch {
+  search?: string;
+  limit?: number;
+}
+
+/** The records of a named type that are not deleted, in order of name. */
+export function byName(
   { db }: QueryContext,
+  type: RecordType,
+  { search, limit }: NameSearch = {},
+): SelectQueryBuilder<Tables, 'records', object> {
+  let query = db
+    .selectFrom('records')
+    .where('type', '=', type)
+    .where('nameKey', 'is not', null)
+    .where('deletedAt', 'is', null)
+    .orderBy('nameKey');
+  if (search) query = query.where(contains('nameKey', search));
+  return limit ? query.limit(limit) : query;
+}
+
+export async function readByName<Type extends RecordType>(
+  context: QueryContext,
   type: Type,
+  wanted?: NameSearch,
 ): Promise<RecordOf<Type>[]> {
-  return parseBodies<Type>(
-    await db
-      .selectFrom('records')
-      .select('body')
-      .where('type', '=', type)
-      .where('nameKey', 'is not', null)
-      .where('deletedAt', 'is', null)
-      .orderBy('nameKey')
-      .execute(),
-  );
+  return parseBodies<Type>(await byName(context, type, wanted).select('body').execute());
 }
 
 export async function readBusiness(context: QueryContext): Promise<Business | undefined> {

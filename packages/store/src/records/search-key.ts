@@ -1,3 +1,5 @@
+import { type Expression, sql } from 'kysely';
+
 // Letters that Unicode does not split into a base and an accent, and Greek's word-final sigma.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -20,4 +22,9 @@ export function searchKey(text: string): string {
     .trim()
     .toLowerCase()
     .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+}
+
+/** `instr` has no wildcards, so % and _ in a search are only text. */
+export function contains(keyColumn: string, search: string): Expression<boolean> {
+  return sql<boolean>`instr(${sql.ref(keyColumn)}, ${searchKey(search)}) > 0`;
 }

@@ -1,4 +1,5 @@
 import { type Credentials, credentialsSchema } from '@baker/domain';
+import { ApiError } from '@baker/store';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -29,7 +30,16 @@ export function SignInScreen({ endedFor }: { endedFor?: string }): ReactElement 
     defaultValues: { email: endedFor ?? '', password: '' },
   });
   const { submit, busy, failure } = useSubmit(form);
-  const go = (): void => submit((credentials) => enter(way, credentials));
+  const [unanswered, setUnanswered] = useState(false);
+  const go = (): void =>
+    submit(async (credentials) => {
+      try {
+        await enter(way, credentials);
+      } catch (error) {
+        setUnanswered(error instanceof ApiError && error.status === undefined);
+        throw error;
+      }
+    });
   const isNew = way === 'signUp';
 
   return (
@@ -69,7 +79,11 @@ export function SignInScreen({ endedFor }: { endedFor?: string }): ReactElement 
           />
         </FormProvider>
         {failure !== undefined && <Notice tone="bad" message={failure} />}
-        <Button label={isNew ? 'Create account' : 'Sign in'} busy={busy} onPress={go} />
+        <Button
+          label={unanswered && failure !== undefined ? 'Try again' : isNew ? 'Create account' : 'Sign in'}
+          busy={busy}
+          onPress={go}
+        />
         <Button
           kind="quiet"
           label={passwordShown ? 'Hide password' : 'Show password'}

@@ -1,3 +1,4 @@
+import { trial } from '@baker/domain';
 import type { DocumentDetail } from '@baker/store';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { Screen } from '@/components/Screen';
 import { dotted } from '@/components/words';
 import { useFormat } from '@/data/business';
 import { useToday } from '@/data/today';
-import { trial } from '@/data/trial';
 import type { RouteProps } from '@/navigation/routes';
 import { PagePreview } from '@/platform/PagePreview';
 import { radius, space, themedStyles } from '@/theme';

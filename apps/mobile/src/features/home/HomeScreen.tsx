@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card, CardButton } from '@/components/Card';
 import { IconBadge } from '@/components/Icon';
@@ -15,9 +15,13 @@ import { useHour, useToday } from '@/data/today';
 import { OwedLine } from '@/features/payments';
 import { useGo } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
+import { space, typeScale } from '@/theme';
 import { greeting, type Tile, tiles } from './home-view';
 
-function FigureTile({ tile }: { tile: Tile }): ReactElement {
+// A digit of Rubik is about this share of its size wide.
+const FIGURE_WIDTH = typeScale.figure.fontSize * 0.6;
+
+function FigureTile({ tile, minWidth }: { tile: Tile; minWidth: number }): ReactElement {
   const go = useGo();
   const open: Record<Tile['opens'], () => void> = {
     owed: () => go.navigate('Owed'),
@@ -26,7 +30,7 @@ function FigureTile({ tile }: { tile: Tile }): ReactElement {
     lowStock: () => go.navigate('Tabs', { screen: 'Costing', params: { list: 'stock', filter: 'low' } }),
   };
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { minWidth }]}>
       <CardButton testID={`tile-${tile.opens}`} onPress={open[tile.opens]}>
         <IconBadge name={tile.icon} tone={tile.needsAttention ? 'bad' : 'accent'} />
         <Stack gap="none">
@@ -42,6 +46,20 @@ function FigureTile({ tile }: { tile: Tile }): ReactElement {
         </Stack>
       </CardButton>
     </View>
+  );
+}
+
+/** Two to a row, unless a long amount or large text needs the whole width. */
+function TileGrid({ shown }: { shown: Tile[] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const longest = Math.max(...shown.map(({ value }) => value.length));
+  const minWidth = Math.min(longest * FIGURE_WIDTH * fontScale + space.xxl, width - space.xxl);
+  return (
+    <Row style={styles.grid}>
+      {shown.map((tile) => (
+        <FigureTile key={tile.opens} tile={tile} minWidth={minWidth} />
+      ))}
+    </Row>
   );
 }
 
@@ -80,11 +98,7 @@ export function HomeScreen(): ReactElement {
       <Loaded query={both(useRead('dashboard', today), useRead('lowStockCount'))}>
         {([dashboard, lowStock]) => (
           <>
-            <Row style={styles.grid}>
-              {tiles(dashboard, lowStock, format).map((tile) => (
-                <FigureTile key={tile.opens} tile={tile} />
-              ))}
-            </Row>
+            <TileGrid shown={tiles(dashboard, lowStock, format)} />
             {dashboard.waiting.length > 0 && (
               <Card
                 title="Owed to you"
@@ -112,6 +126,5 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap', alignItems: 'stretch' },
-  // Two to a row, unless a long amount or large text needs the whole width.
-  tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+  tile: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -1,34 +1,35 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { CardList } from '@/components/CardList';
 import { FigureBlock } from '@/components/Figures';
 import { Row } from '@/components/layout';
+import { dataOf } from '@/components/Loaded';
 import { NothingHere } from '@/components/NothingHere';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { countOf } from '@/components/words';
 import { useFormat } from '@/data/business';
-import { useRead } from '@/data/store';
+import { useRead, usePagedRead } from '@/data/store';
 import { useToday } from '@/data/today';
 import { OwedLine } from './components/OwedLine';
-import { owedItems, totalOwed } from './owed-view';
+import { owedItems } from './owed-view';
 
 export function OwedScreen(): ReactElement {
   const format = useFormat();
   const today = useToday();
-  const { data: rows, error, refetch } = useRead('openInvoices', {});
-  const items = useMemo(() => rows && owedItems(rows, today), [rows, today]);
+  const invoices = usePagedRead('owedByAge', { today });
+  const pending = dataOf(useRead('dashboard', today))?.pending;
   return (
     <Screen fixed title="Owed to you">
       <CardList
-        query={{ data: items, error, refetch }}
+        query={{ ...invoices, data: invoices.data && owedItems(invoices.data) }}
         keyOf={(item) => item.id}
         typeOf={(item) => item.type}
         header={
-          rows && (
+          pending && (
             <Card edge="accent">
-              <FigureBlock type="hero" label="Total owed" value={format.money(totalOwed(rows))} />
-              <Text tone="second">{countOf(rows.length, 'open invoice')}</Text>
+              <FigureBlock type="hero" label="Total owed" value={format.money(pending.amount)} />
+              <Text tone="second">{countOf(pending.count, 'open invoice')}</Text>
             </Card>
           )
         }

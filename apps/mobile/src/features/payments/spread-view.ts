@@ -1,6 +1,9 @@
 import { type Formatter, type Money, sumMoney } from '@baker/domain';
 import type { DocumentRow } from '@baker/store';
-import { totalOwed } from './owed-view';
+
+export function totalOwed(invoices: readonly DocumentRow[]): Money {
+  return sumMoney(invoices.map(({ owed }) => owed));
+}
 
 export interface SpreadView {
   shares: Record<'id' | 'number' | 'due' | 'share' | 'left', string>[];

@@ -35,10 +35,6 @@ export interface Remark {
   tone: Tone;
 }
 
-export function duesOfRow({ owed, dueDate, depositDue, depositDueDate }: DocumentRow): Dues {
-  return { owed, depositDue, dueDate: dueDate ?? undefined, depositDueDate: depositDueDate ?? undefined };
-}
-
 export function duesOfStatement({ owed, document, figures }: Statement): Dues {
   return {
     owed,
@@ -49,7 +45,7 @@ export function duesOfStatement({ owed, document, figures }: Statement): Dues {
 }
 
 export function dueRemark(dues: Dues, today: Day, format: Formatter): Remark | undefined {
-  if (dues.owed === 0 || dues.dueDate === undefined) return undefined;
+  if (dues.owed === 0 || !dues.dueDate) return undefined;
   const days = daysBetween(today, dues.dueDate);
   if (isOverdue(dues, today)) return { text: `${countOf(-days, 'day')} overdue`, tone: 'bad' };
   if (days === 0) return { text: 'Due today', tone: 'warning' };
@@ -60,7 +56,7 @@ export function dueRemark(dues: Dues, today: Day, format: Formatter): Remark | u
 export function depositRemark(dues: Dues, today: Day, format: Formatter): Remark | undefined {
   if (dues.depositDue === 0) return undefined;
   const deposit = `Deposit of ${format.money(dues.depositDue)}`;
-  if (dues.depositDueDate === undefined) return { text: `${deposit} due`, tone: 'warning' };
+  if (!dues.depositDueDate) return { text: `${deposit} due`, tone: 'warning' };
   const day = format.dayAndMonth(dues.depositDueDate);
   return isDepositLate(dues, today)
     ? { text: `${deposit} overdue since ${day}`, tone: 'bad' }
@@ -70,7 +66,6 @@ export function depositRemark(dues: Dues, today: Day, format: Formatter): Remark
 /** The one thing that a list row has room to say: lateness, else a deposit, else the due date. */
 export function rowRemark(row: DocumentRow, today: Day, format: Formatter): Remark | undefined {
   if (row.toRefund > 0) return { text: `${format.money(row.toRefund)} to refund`, tone: 'warning' };
-  const dues = duesOfRow(row);
-  const due = dueRemark(dues, today, format);
-  return isOverdue(dues, today) ? due : (depositRemark(dues, today, format) ?? due);
+  const due = dueRemark(row, today, format);
+  return isOverdue(row, today) ? due : (depositRemark(row, today, format) ?? due);
 }

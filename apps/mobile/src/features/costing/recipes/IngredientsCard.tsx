@@ -4,6 +4,7 @@ import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { Divider } from 'react-native-paper';
 import { Button, RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { namedChoices } from '@/components/Choices';
 import { Pair, Row, Stack } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Picker } from '@/components/Picker';
@@ -74,7 +75,7 @@ export function IngredientsCard({ schemas, stock }: PricingProps): ReactElement 
   const { control } = useFormContext<TypedRecipe>();
   const { fields, append, remove } = useFieldArray({ control, name: 'ingredients', keyName: 'key' });
   const items = useMemo(() => [...stock.values()], [stock]);
-  const choices = useMemo(() => items.map(({ id, name }) => ({ value: id, label: name })), [items]);
+  const choices = useMemo(() => namedChoices(items), [items]);
   const add = (item: StockItem | undefined): void =>
     item &&
     append({ id: newId(), stockItemId: item.id, quantity: '', unit: item.unit }, { shouldFocus: false });

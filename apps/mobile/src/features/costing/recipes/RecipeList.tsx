@@ -1,4 +1,4 @@
-import { type PricedRecipe, searchKey } from '@baker/store';
+import type { PricedRecipe } from '@baker/store';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CardButton } from '@/components/Card';
@@ -10,7 +10,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { countOf } from '@/components/words';
 import { useFormat } from '@/data/business';
-import { useRead } from '@/data/store';
+import { usePagedRead } from '@/data/store';
 import { useGo } from '@/navigation/routes';
 
 function RecipeCard({ recipe, pricing }: PricedRecipe): ReactElement {
@@ -51,16 +51,14 @@ export function RecipeList({
   search: string;
   onCreate: () => void;
 }): ReactElement {
-  const { data, error, refetch } = useRead('recipes');
-  const wanted = searchKey(search);
   return (
     <CardList
-      query={{ data: data?.filter(({ recipe }) => searchKey(recipe.name).includes(wanted)), error, refetch }}
+      query={usePagedRead('recipes', { search })}
       keyOf={({ recipe }) => recipe.id}
       header={header}
       render={(priced) => <RecipeCard {...priced} />}
       empty={
-        data?.length === 0 ? (
+        search === '' ? (
           <NothingHere
             icon="calculator-outline"
             title="No recipes yet"

@@ -14,7 +14,7 @@ import {
   orZero,
   typedAmount,
   typedOrBlank,
-  typedUnlessZero,
+  unlessZero,
   wholeInput,
 } from '@/forms/inputs';
 
@@ -69,10 +69,10 @@ export function typedRecipe(
 ): TypedRecipe {
   return {
     name: recipe?.name ?? '',
-    servings: recipe ? String(recipe.servings) : '',
+    servings: String(recipe?.servings ?? 1),
     marginPct: format.number(recipe?.marginPct ?? business.marginPct),
     ownPrice: typedAmount(format, recipe?.ownPrice),
-    overhead: typedUnlessZero(format, recipe?.overhead),
+    overhead: typedAmount(format, unlessZero(recipe?.overhead)),
     labourMinutes: typedOrBlank(format, recipe?.labourMinutes),
     ingredients: (recipe?.ingredients ?? []).map(({ id, stockItemId, quantity, unit }) => ({
       id,

@@ -77,20 +77,18 @@ function StockEditor({ id, level }: { id: string; level: StockLevel | null }): R
     >
       <Card>
         <TextEntry name="name" label="Name" placeholder="Plain flour" />
-        <Pair>
-          <SegmentEntry name="kind" label="Kind" choices={KINDS} />
-          <PickerEntry
-            name="unit"
-            label="Kept in"
-            choices={UNITS}
-            onChosen={(chosen) => {
-              // A pack that is already described keeps its unit: 1000 g must not turn into 1000 kg.
-              const { packSize, packUnit } = form.getValues();
-              if (packSize === '' || !measuresLike(chosen).includes(packUnit))
-                form.setValue('packUnit', chosen);
-            }}
-          />
-        </Pair>
+        <SegmentEntry name="kind" label="Kind" choices={KINDS} />
+        <PickerEntry
+          name="unit"
+          label="Kept in"
+          choices={UNITS}
+          onChosen={(chosen) => {
+            // A pack that is already described keeps its unit: 1000 g must not turn into 1000 kg.
+            const { packSize, packUnit } = form.getValues();
+            if (packSize === '' || !measuresLike(chosen).includes(packUnit))
+              form.setValue('packUnit', chosen);
+          }}
+        />
       </Card>
       <Card title="What a pack costs">
         <Pair narrow>

@@ -1,5 +1,5 @@
 import { measureName } from '@baker/domain';
-import { searchKey, type StockLevel } from '@baker/store';
+import type { StockFilter, StockLevel } from '@baker/store';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CardButton } from '@/components/Card';
@@ -11,14 +11,14 @@ import { NoMatches, NothingHere } from '@/components/NothingHere';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
-import { useRead } from '@/data/store';
+import { usePagedRead } from '@/data/store';
 import { useGo } from '@/navigation/routes';
 
-const FILTERS: { value: string; label: string; keeps: (level: StockLevel) => boolean }[] = [
-  { value: 'all', label: 'All', keeps: () => true },
-  { value: 'ingredient', label: 'Ingredients', keeps: ({ item }) => item.kind === 'ingredient' },
-  { value: 'supply', label: 'Supplies', keeps: ({ item }) => item.kind === 'supply' },
-  { value: 'low', label: 'Low', keeps: ({ low }) => low },
+const FILTERS: { value: string; label: string; only?: StockFilter }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'ingredient', label: 'Ingredients', only: 'ingredient' },
+  { value: 'supply', label: 'Supplies', only: 'supply' },
+  { value: 'low', label: 'Low', only: 'low' },
 ];
 
 function StockCard({ level: { item, onHand, low } }: { level: StockLevel }): ReactElement {
@@ -58,15 +58,10 @@ interface Props {
 }
 
 export function StockList({ header, search, filter, onFilter, onCreate }: Props): ReactElement {
-  const { data, error, refetch } = useRead('stockLevels');
-  const keeps = FILTERS.find(({ value }) => value === filter)?.keeps;
-  const wanted = searchKey(search);
-  const shown = data?.filter(
-    (level) => (keeps?.(level) ?? true) && searchKey(level.item.name).includes(wanted),
-  );
+  const only = FILTERS.find(({ value }) => value === filter)?.only;
   return (
     <CardList
-      query={{ data: shown, error, refetch }}
+      query={usePagedRead('stockLevels', { search, only })}
       keyOf={({ item }) => item.id}
       header={
         <>
@@ -76,7 +71,7 @@ export function StockList({ header, search, filter, onFilter, onCreate }: Props)
       }
       render={(level) => <StockCard level={level} />}
       empty={
-        data?.length === 0 ? (
+        search === '' && !only ? (
           <NothingHere
             icon="basket-outline"
             title="No stock yet"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, PillAction } from '@/components/Button';
 import type { Link } from '@/components/LinkRow';
+import { TapShield } from '@/components/TapShield';
 import type { ActionPlan, DocumentAction } from '../action-plan';
 
 export function ActionPill({
@@ -17,6 +18,7 @@ export function ActionPill({
         <PillAction key={name} {...actions[name]} />
       ))}
       <Button grow label={label} onPress={onPress} />
+      <TapShield key={plan.main} />
     </>
   );
 }

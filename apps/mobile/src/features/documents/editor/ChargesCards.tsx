@@ -1,4 +1,4 @@
-import { documentTotals, shareOf, type Totals } from '@baker/domain';
+import { documentTotals, shareOf, type Totals, type Trial, trial } from '@baker/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
@@ -6,7 +6,6 @@ import { FigureLine, PillFigure } from '@/components/Figures';
 import { Pair } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
-import { type Trial, trial } from '@/data/trial';
 import { DayEntry, SegmentEntry } from '@/forms/ChoiceEntry';
 import { MoneyEntry, NumberEntry } from '@/forms/TextEntry';
 import { TotalsLines } from '../components/TotalsLines';

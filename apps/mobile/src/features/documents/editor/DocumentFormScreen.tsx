@@ -5,6 +5,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useForm, useFormContext } from 'react-hook-form';
 import { Button, RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { namedChoices } from '@/components/Choices';
 import { Pair, Row, Stack } from '@/components/layout';
 import { confirm } from '@/components/overlays';
 import { ScreenOf } from '@/components/Screen';
@@ -33,10 +34,7 @@ function ClientField({ chosenId }: { chosenId?: string }): ReactElement {
   const go = useGo();
   const { setValue } = useFormContext<TypedDocument>();
   const { data: clients } = useRead('clientNames', chosenId);
-  const choices = useMemo(
-    () => clients?.map(({ id, name }) => ({ value: id, label: name })) ?? [],
-    [clients],
-  );
+  const choices = useMemo(() => namedChoices(clients ?? []), [clients]);
   const newClientId = useCreated(clients ?? [], ({ id }) =>
     setValue('clientId', id, { shouldDirty: true, shouldValidate: true }),
   );

@@ -1,15 +1,17 @@
 import { field, moneyText } from '@baker/domain';
-import type { PricedRecipe } from '@baker/store';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { Divider } from 'react-native-paper';
 import { Button, RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { namedChoices } from '@/components/Choices';
 import { Pair, Row, Stack } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Picker } from '@/components/Picker';
+import { toastFailure } from '@/components/toast';
 import { useFormat } from '@/data/business';
-import { useRead } from '@/data/store';
+import { useAttempt } from '@/data/failure';
+import { useRead, useStore } from '@/data/store';
 import { BesideField } from '@/forms/Labelled';
 import { MoneyEntry, NumberEntry, TextEntry } from '@/forms/TextEntry';
 import { blankLine, type TypedDocument } from './document-form';
@@ -63,21 +65,21 @@ export function LinesCard(): ReactElement {
   const format = useFormat();
   const { control, getValues } = useFormContext<TypedDocument>();
   const { fields, append, remove, update } = useFieldArray({ control, name: 'lines', keyName: 'key' });
-  const priced = (useRead('recipes').data ?? []).flatMap(({ recipe, pricing }: PricedRecipe) =>
-    typeof pricing === 'string'
-      ? []
-      : [{ value: recipe.id, label: `${recipe.name} · ${format.money(pricing.charged)}`, recipe, pricing }],
-  );
+  const store = useStore();
+  const attempt = useAttempt();
+  const recipes = useRead('recipeNames').data;
+  const recipeChoices = useMemo(() => namedChoices(recipes ?? []), [recipes]);
 
-  const addRecipe = (recipeId: string): void => {
-    const chosen = priced.find(({ value }) => value === recipeId);
-    if (!chosen) return;
+  const addRecipe = async (recipeId: string): Promise<void> => {
+    const { recipe, pricing } = (await store.query('pricedRecipe', recipeId)) ?? {};
+    if (!recipe || typeof pricing !== 'object')
+      return toastFailure('That recipe has no price yet. Finish it under Costing.');
     // The line keeps today's price and cost, whatever happens to the recipe later.
     const line = {
       ...blankLine(),
-      description: chosen.recipe.name,
-      unitPrice: format.typedMoney(chosen.pricing.charged),
-      unitCost: moneyText(chosen.pricing.cost),
+      description: recipe.name,
+      unitPrice: format.typedMoney(pricing.charged),
+      unitCost: moneyText(pricing.cost),
       productKey: recipeId,
     };
     const last = getValues('lines').at(-1);
@@ -101,13 +103,13 @@ export function LinesCard(): ReactElement {
             label="Add an item"
             onPress={() => append(blankLine(), { focusName: `lines.${fields.length}.description` })}
           />
-          {priced.length > 0 && (
+          {recipeChoices.length > 0 && (
             <Picker
               label="Recipe"
               prompt="Add a recipe at its price"
-              choices={priced}
+              choices={recipeChoices}
               value={undefined}
-              onChange={addRecipe}
+              onChange={(id) => attempt(() => addRecipe(id))}
             />
           )}
         </>

@@ -12,7 +12,7 @@ import {
 } from '@baker/domain';
 import type { DocumentDraft } from '@baker/store';
 import { z } from 'zod';
-import { numberInput, orBlank, orZero, typedAmount, typedUnlessZero } from '@/forms/inputs';
+import { numberInput, orBlank, orZero, typedAmount, typedOrBlank, unlessZero } from '@/forms/inputs';
 import { newId } from '@/platform/ids';
 
 export interface TypedLine {
@@ -88,7 +88,7 @@ export function documentForm(id: string, kind: DocumentKind, format: Formatter):
       clientId: z.string().min(1, 'Choose a client.'),
       issueDate: field.day,
       endDate: field.day,
-      depositDueDate: field.day,
+      depositDueDate: z.string(),
       lines: field.rows(line),
       terms: field.longText,
       notes: orBlank(field.longText),
@@ -97,6 +97,11 @@ export function documentForm(id: string, kind: DocumentKind, format: Formatter):
       path: ['endDate'],
       error: 'This is before the issue date.',
     })
+    .refine(
+      ({ deposit, depositDueDate }) =>
+        !asksForDeposit(deposit.value) || field.day.safeParse(depositDueDate).success,
+      { path: ['depositDueDate'], error: 'Choose a date.' },
+    )
     .transform(({ endDate, deposit, depositDueDate, ...rest }): DocumentDraft => ({
       ...flatten(rest),
       ...(kind === 'quote' ? { validUntil: endDate } : { dueDate: endDate }),
@@ -143,7 +148,7 @@ export function blankDocument(
     endDate: usualEndDate(kind, today, business),
     lines: [blankLine()],
     discount: { type: 'pct', value: '' },
-    taxPct: typedUnlessZero(format, business.taxPct),
+    taxPct: typedOrBlank(format, unlessZero(business.taxPct)),
     shipping: '',
     deposit: { type: 'pct', value: '' },
     depositDueDate: usualDepositDate(kind, today, business),
@@ -159,7 +164,7 @@ export function typedDocument(
   const { kind, clientId, issueDate, deposit, terms, notes = '' } = document;
   const typedShare = (type: ShareType, value: string | undefined): TypedShare => ({
     type,
-    value: typedUnlessZero(format, value),
+    value: (type === 'pct' ? typedOrBlank : typedAmount)(format, unlessZero(value)),
   });
   return {
     ...{ clientId, issueDate, terms, notes },
@@ -170,8 +175,8 @@ export function typedDocument(
       unitPrice: typedAmount(format, unitPrice),
     })),
     discount: typedShare(document.discountType, document.discountValue),
-    taxPct: typedUnlessZero(format, document.taxPct),
-    shipping: typedUnlessZero(format, document.shipping),
+    taxPct: typedOrBlank(format, unlessZero(document.taxPct)),
+    shipping: typedAmount(format, unlessZero(document.shipping)),
     deposit: typedShare(deposit?.type ?? 'pct', deposit?.value),
     depositDueDate: deposit?.dueDate ?? usualDepositDate(kind, today, business),
   };

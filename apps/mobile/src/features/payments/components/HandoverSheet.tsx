@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Pair } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { toastFailure } from '@/components/toast';
 import { useFormat } from '@/data/business';
 import { DayEntry, PickerEntry } from '@/forms/ChoiceEntry';
 import { MoneyEntry, TextEntry } from '@/forms/TextEntry';
@@ -16,30 +17,25 @@ interface Props {
   title: string;
   subtitle: string;
   handover: HandoverForm;
+  /** The fields that decide the amount. A refusal shows straight under them. */
+  lead: ReactNode;
   /** Why what is typed would be refused. */
   refusal: Refusal | undefined;
   /** Offers that answer the refusal. */
   waysOut?: ReactNode;
-  /** What saving would lead to. It stays in sight above the keyboard, unless there is a problem to show. */
+  /** What saving would lead to. It stays in sight above the keyboard. */
   outcome: ReactNode;
-  action: ReactNode;
+  saveLabel: string;
+  danger?: boolean;
+  onSave: () => void;
   children: ReactNode;
 }
 
-export function HandoverSheet({
-  title,
-  subtitle,
-  handover,
-  refusal,
-  waysOut,
-  outcome,
-  action,
-  children,
-}: Props): ReactElement {
+export function HandoverSheet(props: Props): ReactElement {
+  const { title, subtitle, handover, lead, refusal, waysOut, outcome, saveLabel, danger, onSave, children } =
+    props;
   const format = useFormat();
-  // An amount that is only 0 so far is on its way to 0.50, and is not yet a mistake.
-  const typedProblem = refusal?.code === 'not-positive' ? undefined : refusal?.describe(format.money);
-  const problem = typedProblem ?? handover.failure;
+  const problem = refusal?.describe(format.money);
   return (
     <FormProvider {...handover.form}>
       <Sheet
@@ -48,17 +44,23 @@ export function HandoverSheet({
         changed={handover.changed}
         foot={
           <>
-            {problem === undefined ? (
-              outcome
-            ) : (
-              <Notice tone="bad" message={problem}>
-                {waysOut}
-              </Notice>
-            )}
-            {action}
+            {handover.failure === undefined ? outcome : <Notice tone="bad" message={handover.failure} />}
+            <Button
+              kind={danger ? 'danger' : 'primary'}
+              label={saveLabel}
+              busy={handover.busy}
+              onPress={problem === undefined ? onSave : () => toastFailure(problem)}
+            />
           </>
         }
       >
+        {lead}
+        {/* An amount that is 0 so far may be on its way to 0.50. */}
+        {problem !== undefined && refusal?.code !== 'not-positive' && (
+          <Notice tone="bad" message={problem}>
+            {waysOut}
+          </Notice>
+        )}
         {children}
       </Sheet>
     </FormProvider>

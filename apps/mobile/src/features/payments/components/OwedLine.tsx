@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { dotted } from '@/components/words';
 import { useFormat } from '@/data/business';
 import { useToday } from '@/data/today';
 import { ONCE, useGo } from '@/navigation/routes';
@@ -23,8 +22,9 @@ export function OwedLine({ row }: { row: DocumentRow }): ReactElement {
         <Text type="strong" numberOfLines={2}>
           {row.clientName}
         </Text>
-        <Text figures tone="second">
-          {dotted(row.owed > 0 && format.money(row.owed), row.number)}
+        <Text tone="second">
+          {row.owed > 0 && <Text figures type="label">{`${format.money(row.owed)} · `}</Text>}
+          {row.number}
         </Text>
         {remark && (
           <Text type="tag" tone={remark.tone}>

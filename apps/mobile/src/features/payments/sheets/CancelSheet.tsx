@@ -1,6 +1,5 @@
-import { figuresAfter, type Handover } from '@baker/domain';
+import { figuresAfter, type Handover, trial } from '@baker/domain';
 import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/Button';
 import { Choices } from '@/components/Choices';
 import { FigureLine } from '@/components/Figures';
 import { closeSheet } from '@/components/overlays';
@@ -9,7 +8,6 @@ import { toastDone } from '@/components/toast';
 import { useFormat } from '@/data/business';
 import { useAttempt } from '@/data/failure';
 import { useRun } from '@/data/store';
-import { trial } from '@/data/trial';
 import { MoneyEntry } from '@/forms/TextEntry';
 import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
 import { useHandover } from '../useHandover';
@@ -60,25 +58,24 @@ export function CancelSheet({ detail, subtitle, lastMethod }: DocumentSheetProps
           <FigureLine strong label="You keep" value={kept === undefined ? '—' : format.money(kept)} />
         )
       }
-      action={
-        <Button
-          kind="danger"
-          label={title}
-          busy={handover.busy}
-          onPress={() => (refunds ? handover.submit(save) : attempt(save))}
-        />
+      danger
+      saveLabel={title}
+      onSave={() => (refunds ? handover.submit(save) : attempt(save))}
+      lead={
+        <>
+          <Text tone="second">
+            {paid > 0
+              ? `Nothing more will be owed. What happens to the ${format.money(paid)} already paid?`
+              : 'Nothing will be owed. It keeps its number, and you can reopen it.'}
+          </Text>
+          {paid > 0 && (
+            <Choices label="What was paid" choices={SETTLEMENTS} value={settlement} onChange={choose} />
+          )}
+          {settlement === 'split' && <MoneyEntry large name="amount" label="Amount to refund" />}
+          {settlement === 'refund' && <FigureLine label="Amount to refund" value={format.money(paid)} />}
+        </>
       }
     >
-      <Text tone="second">
-        {paid > 0
-          ? `Nothing more will be owed. What happens to the ${format.money(paid)} already paid?`
-          : 'Nothing will be owed. It keeps its number, and you can reopen it.'}
-      </Text>
-      {paid > 0 && (
-        <Choices label="What was paid" choices={SETTLEMENTS} value={settlement} onChange={choose} />
-      )}
-      {settlement === 'split' && <MoneyEntry large name="amount" label="Amount to refund" />}
-      {settlement === 'refund' && <FigureLine label="Amount to refund" value={format.money(paid)} />}
       {refunds && <HandoverDetails />}
     </HandoverSheet>
   );

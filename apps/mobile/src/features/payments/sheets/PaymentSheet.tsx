@@ -5,6 +5,7 @@ import {
   splitAsTip,
   suggestedAmounts,
   toMoney,
+  trial,
 } from '@baker/domain';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
@@ -14,7 +15,6 @@ import { toastDone } from '@/components/toast';
 import { useFormat } from '@/data/business';
 import { useAttempt } from '@/data/failure';
 import { useRun } from '@/data/store';
-import { trial } from '@/data/trial';
 import { MoneyEntry } from '@/forms/TextEntry';
 import { BalanceAfter } from '../components/BalanceAfter';
 import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
@@ -55,7 +55,7 @@ export function PaymentSheet({
     await run('changeLedger', { documentId: document.id, action: { do: verb, ...payment } });
     closeSheet();
     if (correcting) return toastDone('Payment corrected');
-    toastDone(`${format.money(payment.amount)} recorded on ${document.number}`, () =>
+    toastDone(`${format.money(payment.amount)} recorded`, () =>
       attempt(() =>
         run('changeLedger', { documentId: document.id, action: { do: 'remove', id: payment.id } }),
       ),
@@ -85,15 +85,10 @@ export function PaymentSheet({
       refusal={refusal}
       waysOut={waysOut}
       outcome={<BalanceAfter figures={result} />}
-      action={
-        <Button
-          label={correcting ? 'Save correction' : `Record ${typed ? format.money(typed.amount) : 'payment'}`}
-          busy={handover.busy}
-          onPress={() => submit(save)}
-        />
-      }
+      saveLabel={correcting ? 'Save correction' : `Record ${typed ? format.money(typed.amount) : 'payment'}`}
+      onSave={() => submit(save)}
+      lead={<MoneyEntry large name="amount" label="Amount" />}
     >
-      <MoneyEntry large name="amount" label="Amount" />
       {suggestions.length > 0 && (
         <Choices
           look="tiles"

@@ -1,13 +1,11 @@
-import { figuresAfter } from '@baker/domain';
+import { figuresAfter, trial } from '@baker/domain';
 import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/Button';
 import { Choices } from '@/components/Choices';
 import { FigureLine } from '@/components/Figures';
 import { closeSheet } from '@/components/overlays';
 import { toastDone } from '@/components/toast';
 import { useFormat } from '@/data/business';
 import { useRun } from '@/data/store';
-import { trial } from '@/data/trial';
 import { MoneyEntry } from '@/forms/TextEntry';
 import { BalanceAfter } from '../components/BalanceAfter';
 import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
@@ -54,15 +52,17 @@ export function RefundSheet({ detail, subtitle, lastMethod }: DocumentSheetProps
           <BalanceAfter figures={result} />
         )
       }
-      action={
-        <Button
-          label={`Refund ${typed ? format.money(typed.amount) : ''}`.trim()}
-          busy={handover.busy}
-          onPress={() => handover.submit(save)}
+      saveLabel={typed ? `Refund ${format.money(typed.amount)}` : 'Refund'}
+      onSave={() => handover.submit(save)}
+      lead={
+        <MoneyEntry
+          large
+          name="amount"
+          label="Amount"
+          hint={`${format.money(figures.paid)} has been paid.`}
         />
       }
     >
-      <MoneyEntry large name="amount" label="Amount" hint={`${format.money(figures.paid)} has been paid.`} />
       {document.kind === 'invoice' && !ledger.cancelled && !onlyOverpayment && (
         <Choices
           look="tiles"

@@ -1,8 +1,7 @@
-import { type Client, type PaymentMethod, spreadShares } from '@baker/domain';
+import { type Client, type PaymentMethod, spreadShares, trial } from '@baker/domain';
 import type { DocumentRow } from '@baker/store';
 import { type ReactElement, useState } from 'react';
 import { AmountRow } from '@/components/AmountRow';
-import { Button } from '@/components/Button';
 import { FigureLine } from '@/components/Figures';
 import { both, dataOf, NotLoaded } from '@/components/Loaded';
 import { closeSheet } from '@/components/overlays';
@@ -10,11 +9,9 @@ import { Sheet } from '@/components/Sheet';
 import { toastDone } from '@/components/toast';
 import { useFormat } from '@/data/business';
 import { useRead, useRun } from '@/data/store';
-import { trial } from '@/data/trial';
 import { MoneyEntry } from '@/forms/TextEntry';
 import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
-import { totalOwed } from '../owed-view';
-import { spreadView } from '../spread-view';
+import { spreadView, totalOwed } from '../spread-view';
 import { type TippedHandover, useHandover } from '../useHandover';
 
 const TITLE = 'Spread a payment';
@@ -52,15 +49,10 @@ function SpreadForm(props: {
       handover={handover}
       refusal={refusal}
       outcome={<FigureLine strong label="Owes after" value={view.owedAfter} />}
-      action={
-        <Button
-          label={`Record ${typed ? format.money(typed.amount) : 'payment'}`}
-          busy={handover.busy}
-          onPress={() => handover.submit(save)}
-        />
-      }
+      saveLabel={`Record ${typed ? format.money(typed.amount) : 'payment'}`}
+      onSave={() => handover.submit(save)}
+      lead={<MoneyEntry large name="amount" label="Amount" />}
     >
-      <MoneyEntry large name="amount" label="Amount" />
       {view.shares.map(({ id, number, due, share, left }) => (
         <AmountRow key={id} testID="share" title={number} detail={due} amount={share} outcome={left} />
       ))}

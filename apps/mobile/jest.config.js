@@ -1,0 +1,36 @@
+const UNCOMPILED = [
+  '\\.pnpm',
+  '(@|jest-)?(react-native|expo)',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'toastify-react-native',
+  'kysely',
+  'uuid',
+];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // The workspace's packages lie outside this folder, and need the same Babel settings.
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { ...preset.transform['\\.[jt]sx?$'][1], configFile: require.resolve('./babel.config.js') },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // jest-expo would follow tsconfig's path to the declarations.
+      '^toastify-react-native$': require.resolve('toastify-react-native'),
+      '^expo-(sqlite|secure-store|file-system)$': '<rootDir>/test/stand-ins/$1.ts',
+    },
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };

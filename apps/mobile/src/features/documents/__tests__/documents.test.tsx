@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { TextInput } from 'react-native-paper';
+import { addInvoice, eventually, launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
+import { disk } from '../../../../test/stand-ins/file-system';
+
+test('a quote is totalled while it is typed, accepted and converted', async () => {
+  await openBooks();
+  await launch();
+  await tap(/Write a quote/);
+  await tap('New client');
+  await type('Name', 'Amelia');
+  await tap('Save client');
+  await see('Amelia');
+  await tap('Add an item');
+  const typed = {
+    'Item 1': 'Lemon cake',
+    'Quantity of item 1': '2',
+    'Unit price of item 1': '30',
+    'Item 2': 'Cupcakes',
+    'Unit price of item 2': '15',
+    Discount: '10',
+    Tax: '8',
+    Shipping: '5',
+  };
+  for (const [label, text] of Object.entries(typed)) await type(label, text);
+  await seeFigure('Total', '£77.90');
+  await tap('Save quote');
+  await tap('Mark accepted');
+  await tap('Convert to invoice');
+  await see('Unpaid');
+  expect(screen.getByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
+  await seeFigure('Balance', '£77.90');
+});
+
+test('typing a price redraws that field and no other', async () => {
+  await openBooks();
+  await launch();
+  await tap(/Invoice a client/);
+  await type('Unit price of item 1', '1');
+  await seeFigure('Total', '£1.00');
+
+  // A component that is drawn again is handed a new props object.
+  const fields = () => screen.UNSAFE_getAllByType(TextInput).map(({ props }) => props);
+  const before = fields();
+  await type('Unit price of item 1', '12');
+  await seeFigure('Total', '£12.00');
+  const redrawn = fields().filter((props) => !before.includes(props));
+  expect(redrawn.map((props) => props['aria-label'])).toEqual(['Unit price of item 1']);
+});
+
+test('the PDF is printed on A4 in Britain and shared under the invoice’s number, every time', async () => {
+  await addInvoice(await openBooks(), '100.00', { name: '<b>Zoë & Co' });
+  await launch();
+  await tap(/Due today/);
+  for (const times of [1, 2]) {
+    await tap('Share');
+    await eventually(() => expect(shareAsync).toHaveBeenCalledTimes(times));
+  }
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  expect(shareAsync).toHaveBeenLastCalledWith(
+    'file:///cache/INV-0001.pdf',
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
+  expect(disk.get('file:///cache/INV-0001.pdf')).toContain('&lt;b&gt;Zoë &amp; Co');
+});
+
+test('a failed save says why and keeps what was typed', async () => {
+  await addInvoice(await openBooks(), '100.00');
+  await launch();
+  await tap(/Due today/);
+  await tap('More actions');
+  await tap(/Edit/);
+  await type('Quantity of item 1', '20000000');
+  await tap('Save invoice');
+  await eventually(() => expect(screen.getByRole('alert')).toHaveTextContent(/The total is too large/));
+  expect(screen.getByLabelText('Quantity of item 1')).toHaveDisplayValue('20000000');
+});

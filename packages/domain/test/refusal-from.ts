@@ -1,0 +1,5 @@
+import { trial } from '../src';
+
+export function refusalFrom(rule) {
+  return trial(true, rule).refusal;
+}
