@@ -45,6 +45,7 @@ test('a reminder names the balance, the date and how to pay, and is sent as edit
   await baker.tap('Edit client');
   await baker.fill({ Phone: '+1 (202) 555-0142' });
   await baker.tap('Save client');
+  await expect(baker.figure('Phone')).toBeVisible();
   await baker.tap('Back');
 
   await baker.tap('Remind');

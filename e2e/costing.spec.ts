@@ -55,7 +55,7 @@ test('a long list scrolls to its oldest invoice, and a long picker is searched',
   await baker.tap('New invoice');
   await baker.tap(/^Client: /);
   await baker.fill({ Search: 'zoe m' });
-  await page.screenshot({ path: 'test-results/screens/picker.png' });
+
   await page.locator('[aria-modal]').getByRole('button').click();
   await expect(baker.button('Client: Zoë Müller')).toBeVisible();
 });

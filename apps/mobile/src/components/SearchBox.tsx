@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { TextInput } from 'react-native';
 import { font, radius, size, space, themedStyles, typeScale, usePalette } from '@/theme';
 import { RoundButton } from './Button';
@@ -13,8 +13,9 @@ interface Props {
 
 export function SearchBox({ label, value, onChange }: Props): ReactElement {
   const styles = useStyles();
+  const [focused, setFocused] = useState(false);
   return (
-    <Row gap="sm" style={styles.box}>
+    <Row gap="sm" style={[styles.box, focused && styles.focused]}>
       <Icon name="search-outline" tone="muted" />
       <TextInput
         aria-label={label}
@@ -22,6 +23,8 @@ export function SearchBox({ label, value, onChange }: Props): ReactElement {
         placeholderTextColor={usePalette().muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
@@ -39,7 +42,11 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
+  focused: { borderColor: palette.accent },
   input: {
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,

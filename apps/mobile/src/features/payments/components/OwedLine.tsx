@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
 import { useToday } from '@/data/today';
 import { ONCE, useGo } from '@/navigation/routes';
+import { space } from '@/theme';
 import { openPayment, openRefund } from '../sheets/open';
 import { rowRemark } from '../standing';
 
@@ -22,10 +23,14 @@ export function OwedLine({ row }: { row: DocumentRow }): ReactElement {
         <Text type="strong" numberOfLines={2}>
           {row.clientName}
         </Text>
-        <Text tone="second">
-          {row.owed > 0 && <Text figures type="label">{`${format.money(row.owed)} · `}</Text>}
-          {row.number}
-        </Text>
+        <Row gap="none" style={styles.figures}>
+          {row.owed > 0 && (
+            <Text figures type="label">
+              {format.money(row.owed)}
+            </Text>
+          )}
+          <Text tone="second">{row.number}</Text>
+        </Row>
         {remark && (
           <Text type="tag" tone={remark.tone}>
             {remark.text}
@@ -42,7 +47,7 @@ export function OwedLine({ row }: { row: DocumentRow }): ReactElement {
       ) : (
         <Button
           kind="secondary"
-          icon="cash-outline"
+
           label="Record"
           spoken={`Record payment on ${row.number}`}
           onPress={() => openPayment(row.id)}
@@ -52,4 +57,7 @@ export function OwedLine({ row }: { row: DocumentRow }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ summary: { flex: 1 } });
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+  figures: { flexWrap: 'wrap', columnGap: space.sm },
+});
