@@ -1,0 +1,72 @@
+import type { QueryInput, QueryName, QueryResult, Store } from '@baker/store';
+import { keepPreviousData, QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use, useState } from 'react';
+import type { Loadable } from '@/components/Loaded';
+import { buzz } from '@/platform/buzz';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useStore(): Store {
+  const store = use(StoreContext);
+  if (!store) throw new Error('This screen needs a signed-in account.');
+  return store;
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // SQLite needs no network, and changes only by a command. Nothing is kept for a screen that has
+    // closed, so a form never opens on an old copy of its record.
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
+  });
+}
+
+export function useRead<Name extends QueryName>(
+  name: Name,
+  ...input: QueryInput<Name>
+): Loadable<QueryResult<Name>> {
+  const store = useStore();
+  return useQuery({ queryKey: [name, ...input], queryFn: () => store.query(name, ...input) });
+}
+
+const PAGE = 20;
+type PagedName = 'documents' | 'owedByAge' | 'takings' | 'clients' | 'recipes' | 'stockLevels';
+
+/** A list that reads only as far as it has been scrolled, and keeps its rows while a new search is read. */
+export function usePagedRead<Name extends PagedName>(
+  name: Name,
+  wanted: Omit<NonNullable<QueryInput<Name>[0]>, 'limit'>,
+): Loadable<QueryResult<Name>> & { loadMore: () => void } {
+  const store = useStore();
+  const search = JSON.stringify(wanted);
+  const [reach, setReach] = useState({ search, limit: PAGE });
+  const limit = reach.search === search ? reach.limit : PAGE;
+  const input = [{ ...wanted, limit }] as QueryInput<Name>;
+  const { data, error, refetch } = useQuery<QueryResult<PagedName>>({
+    queryKey: [name, ...input],
+    queryFn: () => store.query(name, ...input),
+    placeholderData: keepPreviousData,
+  });
+  const loadMore = (): void => {
+    if (data?.length === limit) setReach({ search, limit: limit * 2 });
+  };
+  return { data: data as QueryResult<Name> | undefined, error, refetch, loadMore };
+}
+
+/** Runs a command, after which every open screen reads again, so that no two can disagree. */
+export function useRun(): Store['run'] {
+  const store = useStore();
+  const client = useQueryClient();
+  return (name, input) => {
+    const running = store.run(name, input);
+    const announce = (): void => {
+      buzz('Success');
+      // Reads take turns, and the newest are those of the screen in front.
+      for (const { queryKey } of client.getQueryCache().getAll().reverse()) {
+        void client.invalidateQueries({ queryKey, exact: true });
+      }
+    };
+    // The caller is the one to report a failure.
+    running.then(announce, () => undefined);
+    return running;
+  };
+}
