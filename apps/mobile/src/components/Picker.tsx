@@ -1,6 +1,6 @@
 import { searchKey } from '@baker/store';
-import { type ReactElement, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { Dimensions, Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { radius, raised, size, space, themedStyles, usePalette } from '@/theme';
 import type { Choice } from './Choices';
@@ -33,16 +33,26 @@ export function Picker<Value extends string>({
   const dropdown = useRef<IDropdownRef>({ open: () => undefined, close: () => undefined });
   // The library writes into the items that it is given.
   const data = useMemo(() => choices.map((choice) => ({ ...choice })), [choices]);
+  const box = useRef<View>(null);
+  const [side, setSide] = useState<'auto' | 'top'>('auto');
+  useEffect(() => {
+    // Only on auto does the library keep its list clear of the keyboard.
+    const typing =
+      side === 'top' ? Keyboard.addListener('keyboardDidShow', () => setSide('auto')) : undefined;
+    return () => typing?.remove();
+  }, [side]);
+
+  const open = (): void => {
+    Keyboard.dismiss();
+    // Left to itself, the library opens downwards with room for only two rows.
+    box.current?.measureInWindow((_x, y) =>
+      setSide(y > Dimensions.get('window').height / 2 ? 'top' : 'auto'),
+    );
+    dropdown.current.open();
+  };
+
   return (
-    <View>
-      <PickerBox
-        label={label}
-        chosen={choices.find((choice) => choice.value === value)?.label}
-        prompt={prompt}
-        icon="chevron-down"
-        invalid={invalid}
-        onPress={() => dropdown.current.open()}
-      />
+    <View ref={box} collapsable={false}>
       <Dropdown
         ref={dropdown}
         data={data}
@@ -64,6 +74,14 @@ export function Picker<Value extends string>({
         )}
         renderRightIcon={() => null}
         selectedTextProps={{ style: styles.hidden }}
+        dropdownPosition={side}
+        flatListProps={{
+          ListEmptyComponent: (
+            <Text tone="muted" style={styles.empty}>
+              Nothing to choose.
+            </Text>
+          ),
+        }}
         autoScroll={false}
         inverted={false}
         activeColor={palette.inset}
@@ -71,12 +89,21 @@ export function Picker<Value extends string>({
         style={styles.anchor}
         containerStyle={styles.list}
       />
+      <PickerBox
+        label={label}
+        chosen={choices.find((choice) => choice.value === value)?.label}
+        prompt={prompt}
+        icon="chevron-down"
+        invalid={invalid}
+        onPress={open}
+      />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  anchor: { height: 0, overflow: 'hidden' },
+  anchor: { position: 'absolute', inset: 0 },
+  empty: { padding: space.md },
   hidden: { display: 'none' },
   list: { ...raised(palette), borderColor: palette.outline, borderRadius: radius.lg, overflow: 'hidden' },
   search: { padding: space.sm },

@@ -8,7 +8,7 @@ import { RoundButton } from './Button';
 import { Row, Stack } from './layout';
 import { dataOf, type Loadable, NotLoaded } from './Loaded';
 import { OfflineNotice } from './OfflineNotice';
-import { Text } from './Text';
+import { Titles } from './Titles';
 
 interface Props {
   title: string;
@@ -44,22 +44,7 @@ export function Screen(props: Props): ReactElement {
       <OfflineNotice message={props.offlineMessage ?? 'Offline. Your work is saved on this phone.'} />
       <Row gap="xs" style={[styles.header, isPushed && styles.pushedHeader]}>
         {isPushed && <RoundButton label="Back" icon="chevron-back" onPress={() => navigation?.goBack()} />}
-        <Stack grow gap="none">
-          <Text
-            type={isPushed ? 'figure' : 'page'}
-            role="heading"
-            aria-level={1}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text tone="second" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-              {subtitle}
-            </Text>
-          )}
-        </Stack>
+        <Titles title={title} subtitle={subtitle} large={!isPushed} />
         {tools}
       </Row>
       {fixed ? (

@@ -6,7 +6,7 @@ import { Row, Stack } from './layout';
 import { type Link, LinkRow } from './LinkRow';
 import { closeSheet } from './overlays';
 import { useSheetControls } from './SheetLayer';
-import { Text } from './Text';
+import { Titles } from './Titles';
 
 interface Props {
   title: string;
@@ -24,16 +24,7 @@ export function Sheet({ title, subtitle, changed = false, foot, children }: Prop
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={styles.sheet}>
       <Row top style={styles.header}>
-        <Stack grow gap="none">
-          <Text type="figure" role="heading" aria-level={1} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text tone="second" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-              {subtitle}
-            </Text>
-          )}
-        </Stack>
+        <Titles title={title} subtitle={subtitle} />
         <RoundButton label="Close" icon="close" onPress={dismiss} />
       </Row>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -7,10 +7,12 @@ import { radius, raised, size, space, themedStyles } from '@/theme';
 import { Button, RoundButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './layout';
+import { useOverlays } from './overlays';
 import { Text } from './Text';
 
 function show(content: ToastContent, visibilityTime: number): void {
-  Toast.show({ ...content, visibilityTime });
+  const isOverSheet = useOverlays.getState().sheet?.closing === false;
+  Toast.show({ ...content, visibilityTime, position: isOverSheet ? 'top' : 'bottom' });
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(content.text1);
 }
@@ -58,12 +60,13 @@ const draw = (content: ToastContent): ReactElement => <Message {...content} />;
 const CONFIG = { success: draw, error: draw };
 
 export function Toasts(): ReactElement {
+  const insets = useSafeAreaInsets();
   // Above the floating pill: in reach of a thumb, and clear of the Back button and the main action.
-  const bottomOffset = Math.max(useSafeAreaInsets().bottom, space.md) + size.tabBar + space.md;
+  const bottomOffset = Math.max(insets.bottom, space.md) + size.tabBar + space.md;
   return (
     <ToastProvider
       config={CONFIG}
-      position="bottom"
+      topOffset={insets.top + space.sm}
       bottomOffset={bottomOffset}
       useModal={false}
       showProgressBar={false}

@@ -8,15 +8,14 @@ export interface ToastContent {
 }
 
 export const Toast: {
-  show: (options: ToastContent & { visibilityTime: number }) => void;
+  show: (options: ToastContent & { visibilityTime: number; position: 'top' | 'bottom' }) => void;
   hide: () => void;
 };
 
 export default function ToastProvider(props: {
   config: Record<ToastContent['type'], (content: ToastContent) => ReactElement>;
-  position: 'top' | 'bottom';
-  topOffset?: number;
-  bottomOffset?: number;
+  topOffset: number;
+  bottomOffset: number;
   useModal: boolean;
   showProgressBar: boolean;
 }): ReactElement;
