@@ -4,6 +4,7 @@ import { databaseFileName, openStore } from '@baker/store';
 import { fireEvent, renderAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { App } from '@/App';
 import { useSession } from '@/features/account';
+import { keepDeviceId } from '@/platform/device-id';
 import { keychain } from './stand-ins/secure-store';
 import { fileNamed } from './stand-ins/sqlite';
 
@@ -47,7 +48,10 @@ export async function addInvoice(books, unitPrice, client = {}) {
 
 /** Starts the whole app, with no connection. */
 export async function launch({ signedIn = true } = {}) {
-  if (signedIn) keychain.set('sign-in', JSON.stringify(SIGN_IN));
+  if (signedIn) {
+    keychain.set('sign-in', JSON.stringify(SIGN_IN));
+    keepDeviceId('this-phone');
+  }
   useSession.setState({ state: 'restoring' }, true);
   await renderAsync(<App />);
 }

@@ -13,7 +13,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: (listener) => {
@@ -34,11 +38,10 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async ({ html }) => {
-    const uri = 'file:///cache/Print/random.pdf';
-    jest.requireActual('expo-file-system').disk.set(uri, html);
-    return { uri };
-  }),
+  printToFileAsync: jest.fn(async ({ html, base64 }) => ({
+    uri: 'file:///cache/Print/random.pdf',
+    base64: base64 ? jest.requireActual('node:buffer').Buffer.from(html).toString('base64') : undefined,
+  })),
 }));
 
 beforeEach(() => {

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, raised, size, space, themedStyles } from '@/theme';
 import { RoundButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row, Stack } from './layout';
 import { dataOf, type Loadable, NotLoaded } from './Loaded';
 import { OfflineNotice } from './OfflineNotice';
@@ -50,12 +51,9 @@ export function Screen(props: Props): ReactElement {
       {fixed ? (
         <View style={styles.fixed}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: actions ? space.lg : clearance }]}
-        >
+        <FormScroll style={[styles.content, { paddingBottom: actions ? space.lg : clearance }]}>
           {children}
-        </ScrollView>
+        </FormScroll>
       )}
       {actions ? (
         <Stack gap="sm" style={[styles.foot, { paddingBottom: Math.max(insets.bottom, space.md) }]}>

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { RoundButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row, Stack } from './layout';
 import { type Link, LinkRow } from './LinkRow';
 import { closeSheet } from './overlays';
@@ -27,9 +28,7 @@ export function Sheet({ title, subtitle, changed = false, foot, children }: Prop
         <Titles title={title} subtitle={subtitle} />
         <RoundButton label="Close" icon="close" onPress={dismiss} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScroll style={styles.content}>{children}</FormScroll>
       {foot !== undefined && (
         <Stack gap="sm" style={styles.foot}>
           {foot}

@@ -14,7 +14,8 @@ export function useBusiness(): Business {
 const formatters = new Map<string, Formatter>();
 
 export function formatterFor(currency: string): Formatter {
-  const formatter = formatters.get(currency) ?? createFormatter(region.locale, currency);
+  const formatter =
+    formatters.get(currency) ?? createFormatter(region.locale, currency, region.decimalSeparator);
   formatters.set(currency, formatter);
   return formatter;
 }

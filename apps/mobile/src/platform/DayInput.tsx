@@ -1,5 +1,5 @@
 import { type Day, dayOf, noonOf } from '@baker/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
@@ -20,20 +20,16 @@ export function DayInput({ label, value, show, invalid, onChange }: DayInputProp
   const palette = usePalette();
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
-  const picker = (
-    <DateTimePicker
-      mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      value={noonOf(value)}
-      accentColor={palette.accent}
-      onDismiss={close}
-      onValueChange={(_event, date) => {
-        // On iOS the calendar also reports each turn of its month wheel, so it stays open until Done.
-        if (Platform.OS !== 'ios') close();
-        onChange(dayOf(date));
-      }}
-    />
-  );
+  const calendar = {
+    mode: 'date',
+    value: noonOf(value),
+    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date)),
+  } as const;
+  const open = (): void => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(calendar);
+    else setOpen(true);
+  };
   return (
     <>
       <PickerBox
@@ -41,17 +37,14 @@ export function DayInput({ label, value, show, invalid, onChange }: DayInputProp
         chosen={show(value)}
         icon="calendar-outline"
         invalid={invalid}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={open}
       />
-      {isOpen && Platform.OS !== 'ios' && picker}
-      {isOpen && Platform.OS === 'ios' && (
+      {isOpen && (
         <Portal>
-          <Dialog visible onDismiss={close} style={styles.calendar}>
-            {picker}
-            <Dialog.Actions>
+          <Dialog visible onDismiss={close} style={styles.dialog}>
+            <DateTimePicker {...calendar} display="inline" accentColor={palette.accent} />
+            {/* The calendar also reports each turn of its month wheel, so it stays open until Done. */}
+            <Dialog.Actions style={styles.actions}>
               <Button kind="quiet" label="Done" onPress={close} />
             </Dialog.Actions>
           </Dialog>
@@ -61,5 +54,8 @@ export function DayInput({ label, value, show, invalid, onChange }: DayInputProp
   );
 }
 
-// The calendar needs the full width of a small phone.
-const styles = StyleSheet.create({ calendar: { marginHorizontal: 0, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  // The calendar needs the full width of a small phone.
+  dialog: { marginHorizontal: 0, alignSelf: 'center' },
+  actions: { flexGrow: 0 },
+});

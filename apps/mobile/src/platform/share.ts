@@ -1,32 +1,40 @@
 import { PAGE_MARGIN_POINTS, type Paper, PAPER_POINTS, type Printable } from '@baker/paperwork';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Share } from 'react-native';
+
+async function shareFile(
+  name: string,
+  content: string,
+  encoding: 'utf8' | 'base64',
+  type: SharingOptions,
+): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content, { encoding });
+  await shareAsync(file.uri, { ...type, dialogTitle: name });
+}
 
 export async function sharePdf({ fileName, html }: Printable, paper: Paper): Promise<void> {
   const margin = PAGE_MARGIN_POINTS;
-  const { uri } = await printToFileAsync({
+  const { base64 } = await printToFileAsync({
     html,
+    base64: true,
     ...PAPER_POINTS[paper],
     // iOS takes its margins from here, and Android from the page's own style.
     margins: { top: margin, right: margin, bottom: margin, left: margin },
     textZoom: 100,
   });
-  // The printed file has a random name, and the client sees the name.
-  const named = new File(Paths.cache, fileName);
-  await new File(uri).move(named, { overwrite: true });
-  await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
+  if (base64 === undefined) throw new Error('The PDF could not be made.');
+  // The printed file has a random name, and Expo Go on Android may not move or share it, so it is written anew.
+  await shareFile(fileName, base64, 'base64', { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
-export async function shareCsv({ fileName, text }: { fileName: string; text: string }): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, {
+export function shareCsv({ fileName, text }: { fileName: string; text: string }): Promise<void> {
+  return shareFile(fileName, text, 'utf8', {
     mimeType: 'text/csv',
     UTI: 'public.comma-separated-values-text',
-    dialogTitle: fileName,
   });
 }
 

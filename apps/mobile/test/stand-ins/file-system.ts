@@ -1,5 +1,7 @@
+import { Buffer } from 'node:buffer';
+
 export const disk = new Map();
-export const Paths = { cache: 'file:///cache' };
+export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 
 export class File {
   constructor(...parts) {
@@ -11,13 +13,15 @@ export class File {
     disk.set(this.uri, '');
   }
 
-  write(text) {
-    disk.set(this.uri, text);
+  get exists() {
+    return disk.has(this.uri);
   }
 
-  async move(destination, options) {
-    destination.create(options);
-    destination.write(disk.get(this.uri));
-    disk.delete(this.uri);
+  write(content, { encoding = 'utf8' } = {}) {
+    disk.set(this.uri, Buffer.from(content, encoding).toString());
+  }
+
+  textSync() {
+    return disk.get(this.uri);
   }
 }

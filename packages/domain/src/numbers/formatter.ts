@@ -30,7 +30,8 @@ function dayWriter(locale: string, options: Intl.DateTimeFormatOptions): (day: D
   return (day) => writer.format(new Date(`${day}T12:00:00Z`));
 }
 
-export function createFormatter(locale: string, currency: string): Formatter {
+/** `keypadMark` is the phone's own decimal mark, which on iOS can be set apart from its language. */
+export function createFormatter(locale: string, currency: string, keypadMark?: string | null): Formatter {
   const decimals = currencyDecimals(currency);
   const currencyWriter = (least: number, most: number): Intl.NumberFormat =>
     new Intl.NumberFormat(locale, {
@@ -41,7 +42,7 @@ export function createFormatter(locale: string, currency: string): Formatter {
     });
   const amounts = currencyWriter(decimals, decimals);
   const finePrices = currencyWriter(decimals, 4);
-  const decimalMark = new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
+  const decimalMark = (keypadMark ?? new Intl.NumberFormat(locale).format(1.5)).includes(',') ? ',' : '.';
   const number = (text: string): string =>
     text.includes('/') ? exact(text).toFraction(true) : text.replace('.', decimalMark);
 

@@ -49,3 +49,14 @@ test('yen are whole, but a pack price in yen may be finer', () => {
   expect(read('100.5', 'money', 'ja-JP', 'JPY')).toBe('JPY has no decimals.');
   expect(read('100.5', 'price', 'ja-JP', 'JPY')).toBe('100.5');
 });
+
+test('1,250 follows the keypad where the phone’s number format differs from its language', () => {
+  expect(readTypedNumber('1,250', 'quantity', createFormatter('en-US', 'EUR', ','))).toEqual({
+    ok: true,
+    value: '1.250',
+  });
+  expect(readTypedNumber('1,250', 'quantity', createFormatter('de-DE', 'EUR', '.'))).toEqual({
+    ok: true,
+    value: '1250',
+  });
+});

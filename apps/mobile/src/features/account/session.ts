@@ -2,11 +2,11 @@ import { type Credentials, type SignIn, signInSchema } from '@baker/domain';
 import { type ApiClient, createApiClient } from '@baker/store';
 import { create } from 'zustand';
 import { apiAddress } from '@/platform/api-address';
+import { keepDeviceId, readDeviceId } from '@/platform/device-id';
 import { newId } from '@/platform/ids';
 import { deleteSecret, readSecret, writeSecret } from '@/platform/secrets';
 
 const SIGN_IN_KEY = 'sign-in';
-const DEVICE_KEY = 'device-id';
 
 export type Session =
   | { state: 'restoring' }
@@ -37,6 +37,8 @@ async function forget(endedFor?: string): Promise<void> {
 
 export async function restoreSession(): Promise<void> {
   try {
+    // After a reinstall the old sign-in would number an empty database from 1 again, in the old series.
+    if (!readDeviceId()) return await forget();
     const signIn = signInSchema.parse(JSON.parse((await readSecret(SIGN_IN_KEY)) ?? 'null'));
     useSession.setState({ state: 'signedIn', signIn, restored: true }, true);
   } catch {
@@ -45,8 +47,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function enter(how: 'signUp' | 'logIn', credentials: Credentials): Promise<void> {
-  const deviceId = (await readSecret(DEVICE_KEY)) ?? newId();
-  await writeSecret(DEVICE_KEY, deviceId);
+  const deviceId = readDeviceId() || newId();
+  keepDeviceId(deviceId);
   const signIn = await api()[how]({ ...credentials, deviceId });
   await keep(signIn);
   useSession.setState({ state: 'signedIn', signIn, restored: false }, true);

@@ -1,6 +1,7 @@
 import { databaseFileName } from '@baker/store';
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
+import { readDeviceId } from '@/platform/device-id';
 import { ACCOUNT, addInvoice, launch, openBooks, see, SIGN_IN, tap, type } from '../../../../test/phone';
 import { keychain } from '../../../../test/stand-ins/secure-store';
 import { fileNamed } from '../../../../test/stand-ins/sqlite';
@@ -24,7 +25,7 @@ test('signing up keeps the tokens in the keychain, and setup guesses the currenc
   expect(JSON.parse(fetch.mock.calls[0][1].body)).toEqual({
     email: 'rosa@example.com',
     password: 'sourdough starter',
-    deviceId: keychain.get('device-id'),
+    deviceId: readDeviceId(),
   });
   expect(JSON.parse(keychain.get('sign-in'))).toEqual(SIGN_IN);
   await type('Business name', 'Rosa’s Bakes');
@@ -48,4 +49,11 @@ test('data from a newer version is refused with a message', async () => {
   await launch();
   await see(/saved by a newer version of this app/);
   expect(sqlite.prepare('select name from sqlite_master').all()).toEqual([]);
+});
+
+test('a sign-in that outlived a reinstall in the keychain is dropped, so its numbers are not used again', async () => {
+  keychain.set('sign-in', JSON.stringify(SIGN_IN));
+  await launch({ signedIn: false });
+  await see('I have an account');
+  expect(keychain.has('sign-in')).toBe(false);
 });

@@ -1,9 +1,10 @@
 import { dayOf, noonOf, plusDays } from '@baker/domain';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Share, Platform } from 'react-native';
 import { addInvoice, eventually, launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
 import { disk } from '../../../../test/stand-ins/file-system';
 
@@ -52,8 +53,11 @@ test('the phone’s date picker sets the day that the payment is saved with', as
   const yesterday = plusDays(dayOf(new Date()), -1);
   await tap('Record payment on INV-0001');
   await tap(/^Date: /);
-  const picker = screen.UNSAFE_getByType('DateTimePicker');
-  await act(async () => picker.props.onValueChange({}, noonOf(yesterday)));
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.calls[0][0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  await act(async () => picker.onValueChange({}, noonOf(yesterday)));
   fireEvent.press(screen.getByLabelText('Record £100.00', { includeHiddenElements: true }));
   await eventually(async () => expect(await entries()).toMatchObject([{ paidOn: yesterday }]));
 });
