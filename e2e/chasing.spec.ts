@@ -75,6 +75,7 @@ test('a period’s payments export as CSV, with accents kept and no formula', as
   await baker.tap('Record $20.00');
   await baker.menu('Refund');
   await baker.fill({ Amount: '5' });
+  await baker.choose(/^Goodwill/);
   await baker.tap('Refund $5.00');
 
   await baker.more('Payments');
@@ -97,4 +98,18 @@ test('a period’s payments export as CSV, with accents kept and no formula', as
   await baker.choose('Choose dates');
   await baker.fill({ From: '2027-02-28', To: '2027-02-28' });
   await expect(baker.part('takings-row')).toHaveText([/\$10\.00/]);
+});
+
+test('an accepted quote’s deposit shows on Home until it comes, without counting as owed', async ({
+  baker,
+}) => {
+  await baker.start();
+  await baker.write('quote', 'Amelia Hart', '400', { Deposit: '50', 'Deposit due by': '2027-03-01' });
+  await baker.tap('Mark accepted');
+  await baker.tab('Home');
+  await expect(baker.part('owed-line')).toContainText('Deposit of $200.00 overdue since Mar 1');
+  await expect(baker.part('tile-owed')).toContainText('$0.00');
+  await baker.tap('Record payment on Q-0001');
+  await baker.tap('Record $200.00');
+  await expect(baker.text('Deposits to come')).toBeHidden();
 });

@@ -42,6 +42,33 @@ test('a recipe in cups asks for the cup weight once, and its invoice line keeps 
   await expect(baker.figure('Balance', 'balance-card')).toContainText('$0.81');
 });
 
+test('changing an item’s unit converts what is on hand, or asks for it again', async ({ baker }) => {
+  await baker.start();
+  await baker.tab('Costing');
+  await baker.choose('Stock');
+  await baker.tap('New stock item');
+  await baker.fill({
+    Name: 'Flour',
+    'Pack size': '1000',
+    'Pack price': '2',
+    'On hand': '5250',
+    'Low at': '500',
+  });
+  await baker.tap('Save item');
+  await baker.tap(/^Flour/);
+  await baker.pick('Kept in', 'kg');
+  await expect(baker.field('Low at')).toHaveValue('0.5');
+  await baker.tap('Save item');
+  await expect(baker.part('stock-card')).toHaveText('FlourPack of 1000 g$2.00On hand5.25 kg');
+
+  await baker.tap(/^Flour/);
+  await baker.pick('Kept in', 'ml');
+  await baker.tap('Save item');
+  await expect(baker.text('Enter a number.')).toHaveCount(2);
+  await baker.tap('Back');
+  await expect(baker.text('Discard your changes?')).toBeVisible();
+});
+
 test('a long list scrolls to its oldest invoice, and a long picker is searched', async ({ baker, page }) => {
   await baker.start();
   await fillBrowser(page, 100);

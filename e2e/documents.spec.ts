@@ -67,12 +67,30 @@ test('the editor names what is wrong, keeps what was typed, and asks before it i
     'Use 0 to 100%.',
     'Check the marked fields.',
   ]);
-  await baker.tap('Back');
+  await baker.page.goBack();
   await baker.tap('Keep editing');
   await expect(baker.field('Unit price of item 1')).toHaveValue('12.5.0');
   await baker.tap('Back');
   await baker.tap('Discard');
   await expect(baker.part('tile-owed')).toBeVisible();
+});
+
+test('the editor rechecks a discount’s kind, says when it is capped, and removes one line for a double tap', async ({
+  baker,
+}) => {
+  await baker.start();
+  await baker.tap(/^Invoice a client/);
+  await baker.tap('Add an item');
+  await baker.tap('Add an item');
+  await baker.fill({ 'Item 2': 'Second', 'Unit price of item 2': '100', Discount: '150', Tax: '0' });
+  await expect(baker.text('Use 0 to 100%.')).toBeVisible();
+  await baker.field('Discount as').getByRole('radio', { name: 'Amount' }).click();
+  await expect(baker.text('Use 0 to 100%.')).toBeHidden();
+  await expect(
+    baker.text('The discount is more than the subtotal, so only $100.00 comes off.'),
+  ).toBeVisible();
+  await baker.button('Remove item 1').dblclick({ delay: 20 });
+  await expect(baker.field('Item 1')).toHaveValue('Second');
 });
 
 test('the largest amount is stored and summed to the cent', async ({ baker }) => {

@@ -111,6 +111,7 @@ for (const [phone, settings] of Object.entries(PHONES)) {
       await look('deposit-sheet');
       await baker.tap('Record $296.94');
       await baker.tap('Convert to invoice');
+      await expect(page.getByRole('heading', { name: 'INV-0003' })).toBeVisible();
       await baker.pay('100');
       await baker.tap('Dismiss');
       await look('invoice');

@@ -1,4 +1,5 @@
 import { expectEverywhere } from './support/agreement';
+import { sharedPdf } from './support/paper';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ baker }) => {
@@ -38,6 +39,9 @@ test('a refund reopens the balance, unless it is goodwill', async ({ baker }) =>
   await baker.menu('Refund');
   await baker.fill({ Amount: '15' });
   await baker.tap('Refund $15.00');
+  await expect(baker.part('toast')).toContainText('Choose Still owed or Goodwill first.');
+  await baker.choose(/^Still owed/);
+  await baker.tap('Refund $15.00');
   await expectEverywhere(baker, 'INV-0001', showing('Partial', '$25.00', '$75.00'));
 
   await baker.menu('Refund');
@@ -53,6 +57,12 @@ test('a shortfall is written off without counting as revenue', async ({ baker })
   await baker.tap('Write off $60.00');
   await expectEverywhere(baker, 'INV-0001', showing('Paid', '$40.00', '$0.00'));
   await expect(baker.figure('Written off')).toContainText('$60.00');
+
+  await baker.menu('Edit');
+  await baker.fill({ 'Unit price of item 1': '50' });
+  await baker.tap('Save invoice');
+  await expect(baker.figure('Written off')).toContainText('$10.00');
+  expect((await sharedPdf(baker)).text).toContain('Paid $40.00 Amount waived $10.00 Balance $0.00');
 });
 
 test('saving a note leaves a part-paid invoice part paid, and still owed', async ({ baker }) => {
@@ -80,4 +90,33 @@ test('a total below what was paid asks first, then shows what to refund', async 
   await baker.openDocument('INV-0001');
   await expect(baker.part('balance-card')).not.toContainText('to refund');
   await expectEverywhere(baker, 'INV-0001', showing('Paid', '$30.00', '$0.00', '$30.00'));
+});
+
+test('changing the client asks before the payments move with the invoice', async ({ baker }) => {
+  await baker.menu('Edit');
+  await baker.tap('New client');
+  await baker.fill({ Name: 'Bob' });
+  await baker.tap('Save client');
+  await expect(baker.button('Client: Bob')).toBeVisible();
+  await baker.tap('Save invoice');
+  await expect(
+    baker.text('The $40.00 paid by Corner Café will count as paid by the new client'),
+  ).toBeVisible();
+  await baker.tap('Change the client');
+  await expectEverywhere(baker, 'INV-0001', showing('Partial', '$40.00', '$60.00'));
+});
+
+test('an archived client still owes, and can be restored', async ({ baker }) => {
+  await baker.tap(/Client$/);
+  await baker.tap('Archive client');
+  await expect(baker.text('they still owe $60.00')).toBeVisible();
+  await baker.tap('Archive');
+  await expect(baker.part('balance-card')).toBeVisible();
+  await baker.more('Clients');
+  await expect(baker.text('No clients yet')).toBeVisible();
+  await baker.openDocument('INV-0001');
+  await baker.tap(/Client$/);
+  await baker.tap('Restore');
+  await baker.more('Clients');
+  await expect(baker.part('client-card')).toContainText('Owes$60.00');
 });

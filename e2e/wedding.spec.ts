@@ -91,6 +91,8 @@ test('a cancellation with part of the deposit kept', async ({ baker }) => {
     onPdf: ['INV-0001 Void', 'Refunded -$40.00', 'Amount kept $60.00'],
   });
 
+  await baker.menu('Reopen');
+  await expect(baker.figure('Balance', 'balance-card')).toContainText('$140.00');
   await baker.menu('Delete');
   await expect(baker.part('toast')).toContainText('It has payments, so it cannot be deleted.');
 });

@@ -7,6 +7,8 @@ const MESSAGES = {
   'above-balance': (balance) => `That is more than the balance of ${balance}.`,
   'no-balance': () => 'Nothing is left to pay.',
   'rises-above-balance': (most) => `This payment can be at most ${most}, which clears the balance.`,
+  'rises-into-write-off': (most) =>
+    `The rest is written off, so this can be at most ${most}. Remove the write-off first.`,
   'refunds-exceed-payments': (refunded) =>
     `Payments cannot fall below the ${refunded} refunded. Remove the refund first.`,
   'above-paid': (paid) => `That is more than the ${paid} paid.`,

@@ -40,7 +40,7 @@ export function modelFigures({ total, cancelled, depositPct = 0, coin, entries }
     paid,
     balance,
     status,
-    writtenOff: of('writeOff'),
+    writtenOff: Math.max(Math.min(of('writeOff'), total - paid), 0),
     tips: sum(live.map((entry) => entry.tip)),
     toRefund: cancelled || paid < total ? 0 : paid - total,
     depositDue: Math.max(0, Math.min(asked - paid, balance)),

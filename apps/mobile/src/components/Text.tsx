@@ -30,7 +30,7 @@ export function Text({
       {...rest}
       style={[
         styles[type],
-        styles.wraps,
+        styles.base,
         figures && styles.figures,
         align && styles[align],
         struck && styles.struck,
@@ -44,7 +44,8 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
-  wraps: { flexShrink: 1 },
+  // The app's sentences are English, also when they start with an Arabic amount or name.
+  base: { flexShrink: 1, writingDirection: 'ltr' },
   figures: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },

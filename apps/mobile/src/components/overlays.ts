@@ -39,6 +39,12 @@ export function closeSheet(): void {
   useOverlays.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, closing: true } }));
 }
 
+/** A browser's Back button can change the screen under a sheet or a question. */
+export function dropOverlays(): void {
+  withdrawQuestion();
+  if (useOverlays.getState().sheet?.closing === false) closeSheet();
+}
+
 export function confirm(question: Question): Promise<boolean> {
   Keyboard.dismiss();
   withdrawQuestion();

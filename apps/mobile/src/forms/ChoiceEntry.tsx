@@ -32,6 +32,8 @@ function useChoice<Value extends string>({
   const value = field.value as Value;
   const onChange = (chosen: Value): void => {
     field.onChange(chosen);
+    // A choice is finished as soon as it is made, so it is checked at once.
+    field.onBlur();
     onChosen?.(chosen, value);
   };
   return {

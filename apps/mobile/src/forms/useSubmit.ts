@@ -19,15 +19,16 @@ export function useSubmit<Typed extends FieldValues, Values>(
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
 
+  const submitted = useRef<string>(undefined);
+
   // A failure speaks of what was typed then, so it goes once that changes.
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ type }) => type === 'change' && setFailure(undefined),
-      }),
-    [form],
-  );
+  useEffect(() => {
+    if (failure === undefined) return;
+    const callback = (): void => {
+      if (JSON.stringify(form.getValues()) !== submitted.current) setFailure(undefined);
+    };
+    return form.subscribe({ formState: { values: true }, callback });
+  }, [form, failure]);
 
   const fail = (message: string): void => {
     buzz('Error');
@@ -36,6 +37,7 @@ export function useSubmit<Typed extends FieldValues, Values>(
   const submit = (save: (values: Values) => Promise<unknown>): void => {
     if (running.current) return;
     running.current = true;
+    submitted.current = JSON.stringify(form.getValues());
     setBusy(true);
     setFailure(undefined);
     form

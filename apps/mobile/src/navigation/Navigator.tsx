@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { dropOverlays } from '@/components/overlays';
 import { SheetLayer } from '@/components/SheetLayer';
 import { SettingsScreen } from '@/features/business';
 import { ClientFormScreen, ClientScreen, ClientsScreen } from '@/features/clients';
@@ -66,6 +67,7 @@ export function Navigator({ followLink }: { followLink: boolean }): ReactElement
       linking={LINKING}
       initialState={followLink ? undefined : AT_HOME}
       documentTitle={PAGE_TITLE}
+      onStateChange={dropOverlays}
     >
       <SheetLayer>
         <Stack.Navigator screenOptions={OWN_HEADERS}>

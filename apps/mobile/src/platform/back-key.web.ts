@@ -3,6 +3,7 @@ export function onBackKey(handle: () => void): () => void {
     // A picker's list is a modal of its own, and Escape is for that first.
     if (event.key === 'Escape' && !document.querySelector('body > div:not(#root) [aria-modal]')) handle();
   };
-  document.addEventListener('keydown', listener);
-  return () => document.removeEventListener('keydown', listener);
+  // Captured, because a text field keeps its keys to itself.
+  document.addEventListener('keydown', listener, true);
+  return () => document.removeEventListener('keydown', listener, true);
 }

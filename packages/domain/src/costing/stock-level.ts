@@ -1,5 +1,6 @@
-import { exact } from '../numbers/exact';
+import { exact, fixedText } from '../numbers/exact';
 import type { StockItem, StockMove } from '../records/stock';
+import { convert, type StockUnit } from './units';
 
 /** The latest count plus the adjustments after it. Undefined for an item that has never been counted. */
 export function stockOnHand(moves: readonly StockMove[]): string | undefined {
@@ -17,4 +18,10 @@ export function stockOnHand(moves: readonly StockMove[]): string | undefined {
 
 export function isLowStock({ lowThreshold }: StockItem, onHand: string | undefined): boolean {
   return lowThreshold !== undefined && exact(onHand ?? 0).lte(lowThreshold);
+}
+
+/** A level in another unit, to the six decimals that a quantity has. Undefined between weight, volume and count. */
+export function levelIn(level: string, from: StockUnit, to: StockUnit): string | undefined {
+  const converted = convert(exact(level), from, to, {});
+  return typeof converted === 'string' ? undefined : exact(fixedText(converted, 6)).toString();
 }

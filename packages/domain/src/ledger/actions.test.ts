@@ -116,3 +116,13 @@ test('yen are paid and tipped whole', () => {
   expect(refusalOf(yen, { do: 'pay', id: 'a', amount: 80 })?.code).toBe('whole-units-only');
   expect(refusalOf(yen, { do: 'pay', id: 'a', amount: 100, tip: 80 })?.code).toBe('whole-units-only');
 });
+
+test('a payment that cannot rise says what is in its way', () => {
+  const part = after(INVOICE, { do: 'pay', id: 'a', amount: 90_00 });
+  const raise = { do: 'correct', id: 'a', amount: 100_00 };
+  expect(refusalOf({ ...part, cancelled: true }, raise)?.code).toBe('closed');
+  expect(refusalOf(after(part, { do: 'writeOff', id: 'w' }), raise)).toMatchObject({
+    code: 'rises-into-write-off',
+    amount: 90_00,
+  });
+});

@@ -75,8 +75,12 @@ function correct(ledger: Ledger, payment: Handover & { tip?: Money }, moment: Mo
   // A payment taken further east may be dated tomorrow here, and may keep that date.
   const today = entry.paidOn > moment.today ? entry.paidOn : moment.today;
   const after = checkedDetails(payment, ledger, { ...moment, today });
-  const most = toMoney(entry.amount) + ledgerFigures(ledger).balance;
-  if (payment.amount > most) throw new Refusal('rises-above-balance', most);
+  const { balance, writtenOff } = ledgerFigures(ledger);
+  const most = toMoney(entry.amount) + balance;
+  if (payment.amount > most) {
+    if (ledger.cancelled) throw new Refusal('closed');
+    throw new Refusal(writtenOff > 0 ? 'rises-into-write-off' : 'rises-above-balance', most);
+  }
 
   const { amount, tip, paidOn, method, note } = entry;
   const before: EntryDetails = { amount, tip, paidOn, method, note };

@@ -37,8 +37,9 @@ export function ledgerFigures({ total, deposit, cancelled, currency, entries }: 
     sumMoney(counted.filter((entry) => entry.kind === kind).map((entry) => toMoney(entry.amount)));
   const payments = sumOf('payment');
   const refunds = sumOf('refund');
-  const writtenOff = sumOf('writeOff');
   const paid = payments - refunds;
+  // A total lowered since leaves less to forgive, and the figures must still add up to it.
+  const writtenOff = Math.min(sumOf('writeOff'), Math.max(total - paid, 0));
   const balance = cancelled ? 0 : Math.max(total - paid - writtenOff, 0);
   const depositAsked = deposit ? shareOf(total, deposit.type, deposit.value, currency) : 0;
   return {

@@ -35,7 +35,7 @@ describe('an invoice', () => {
     expect(page).toContain('Due 29. Jan. 2027');
   });
 
-  it('lists every entry in date order, with tips outside what is paid', () => {
+  it('lists every payment and refund in date order, with tips outside what is paid', () => {
     const entries = [
       entry('writeOff', '5.00', '2027-01-15'),
       entry('payment', '25.00', '2027-01-10', { method: 'card', tip: '3.00' }),
@@ -44,7 +44,7 @@ describe('an invoice', () => {
     ];
     expect(words({ entries })).toContain(
       'Jan 6, 2027 Payment · Cash $40.00 Jan 10, 2027 Payment · Card (plus a $3.00 tip) $25.00 ' +
-        'Jan 12, 2027 Refund · Transfer -$10.00 Jan 15, 2027 Amount waived $5.00 ' +
+        'Jan 12, 2027 Refund · Transfer -$10.00 ' +
         'Paid, after refunds $55.00 Amount waived $5.00 Balance due $40.00',
     );
   });
@@ -111,6 +111,16 @@ describe('a quote', () => {
   ])('asks for no money when it %s', (_, changes) => {
     expect(words(changes)).not.toMatch(/How to pay|Remaining|Jan 25/);
   });
+});
+
+it('prints no payments on a converted quote, since they may have been refunded on its invoice', () => {
+  const converted = words({
+    document: QUOTE,
+    entries: [entry('payment', '20.00', '2027-01-06')],
+    converted: true,
+  });
+  expect(converted).toContain('See your invoice for payments and the balance.');
+  expect(converted).not.toMatch(/Received|Payment ·/);
 });
 
 it.each<[string | undefined, Changes]>([

@@ -10,26 +10,27 @@ import {
 } from '@baker/domain';
 import { type Content, type Html, html } from '../page/html';
 import { isolated, sums } from '../page/parts';
-import { settlementRows, WRITE_OFF_NAME } from './settlement';
+import { settlementRows } from './settlement';
 
 function entryRow(entry: Entry, format: Formatter): Html {
-  const name = entry.kind === 'writeOff' ? WRITE_OFF_NAME : ENTRY_NAMES[entry.kind];
   const method = entry.method && ` · ${METHOD_NAMES[entry.method]}`;
   const amount = toMoney(entry.amount);
   const tip = toMoney(entry.tip);
   const tipRemark = tip > 0 && html`<span class="quiet">(plus a ${isolated(format.money(tip))} tip)</span>`;
   return html`<tr>
     <td class="date">${isolated(format.day(entry.paidOn))}</td>
-    <td class="wide">${name}${method} ${tipRemark}</td>
+    <td class="wide">${ENTRY_NAMES[entry.kind]}${method} ${tipRemark}</td>
     <td class="number">${isolated(format.money(entry.kind === 'refund' ? -amount : amount))}</td>
   </tr>`;
 }
 
-/** Every entry that counts, and what they leave. An entry's note is the baker's own and stays off the page. */
+/** Every payment and refund that counts, and what they leave. An entry's note is the baker's own and stays off the page. */
 export function payments(statement: Statement, format: Formatter): Content {
+  // Its money is on its invoice, where it may since have been refunded.
+  if (statement.status === 'converted') return false;
   const entries = ledgerLines(statement.ledger)
     .map(({ entry }) => entry)
-    .filter(counts);
+    .filter((entry) => counts(entry) && entry.kind !== 'writeOff');
   const settlement = sums(settlementRows(statement, format));
   if (entries.length === 0) return settlement;
   return html`<section class="payments">

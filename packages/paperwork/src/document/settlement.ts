@@ -5,7 +5,7 @@ import { type Fact, type Facts, isolated } from '../page/parts';
 import { shareLabel } from './share-label';
 
 /** "Write-off" is the baker's word, and reads to a client like a bad debt. */
-export const WRITE_OFF_NAME = 'Amount waived';
+const WRITE_OFF_NAME = 'Amount waived';
 
 export function creditRows(
   { payments, paid, writtenOff }: Figures,
@@ -40,14 +40,14 @@ function cancelledRows({ figures }: Statement, format: Formatter): Facts {
 }
 
 function quoteRows(statement: Statement, format: Formatter): Facts {
-  const { document, figures, status } = statement;
+  const { document, figures } = statement;
   const { deposit } = document;
   const name = deposit ? shareLabel('Deposit', deposit.type, deposit.value, format) : 'Deposit';
   if (figures.payments === 0) return [depositDueRow(statement, name, format)];
   return [
     figures.depositAsked > 0 && { label: name, value: format.money(figures.depositAsked) },
     ...creditRows(figures, 'Received', format),
-    status !== 'converted' && outcomeRow(figures, 'Remaining on this quote', format),
+    outcomeRow(figures, 'Remaining on this quote', format),
     depositDueRow(statement, 'Rest of deposit', format),
   ];
 }

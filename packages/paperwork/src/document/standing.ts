@@ -28,7 +28,7 @@ export function markOf({ status, figures, owed, document }: Statement, today: Da
 
 export function headlineOf({ document, status, figures, totals }: Statement, format: Formatter): Headline {
   if (document.kind === 'quote') {
-    const remark = status === 'converted' ? 'See your invoice for the balance.' : undefined;
+    const remark = status === 'converted' ? 'See your invoice for payments and the balance.' : undefined;
     return { label: 'Quote total', figure: format.money(totals.total), remark };
   }
   if (figures.toRefund > 0) return { label: 'To refund to you', figure: format.money(figures.toRefund) };

@@ -19,6 +19,8 @@ export interface Dashboard {
   /** The open invoices that are due first. */
   waiting: DocumentRow[];
   toRefund: DocumentRow[];
+  /** Accepted quotes whose deposit has not all come. They are not owed, but they need chasing. */
+  depositsAwaited: DocumentRow[];
 }
 
 const LISTED = 5;
@@ -39,5 +41,11 @@ export async function dashboard(context: QueryContext, today: Day): Promise<Dash
     tipsThisMonth: month.tips,
     waiting: await openInvoices(context, { limit: LISTED }),
     toRefund: await documents(context, { toRefund: true, limit: LISTED }),
+    depositsAwaited: await documents(context, {
+      kind: 'quote',
+      status: 'accepted',
+      depositDue: true,
+      limit: LISTED,
+    }),
   };
 }

@@ -27,6 +27,7 @@ export interface DocumentSearch {
   /** Only those with a balance that was due before this day. */
   overdueOn?: Day;
   toRefund?: boolean;
+  depositDue?: boolean;
   /** Part of a number or of a client's name. */
   search?: string;
   limit: number;
@@ -34,13 +35,14 @@ export interface DocumentSearch {
 
 /** Newest first. */
 export function documents(context: QueryContext, wanted: DocumentSearch): Promise<DocumentRow[]> {
-  const { kind, clientId, status, overdueOn, toRefund, search, limit } = wanted;
+  const { kind, clientId, status, overdueOn, toRefund, depositDue, search, limit } = wanted;
   let query = documentRows(context);
   if (kind) query = query.where('kind', '=', kind);
   if (clientId) query = query.where('clientId', '=', clientId);
   if (status) query = query.where('status', '=', status);
   if (overdueOn) query = query.where('owed', '>', ZERO).where('dueDate', '<', overdueOn);
   if (toRefund) query = query.where('toRefund', '>', ZERO);
+  if (depositDue) query = query.where('depositDue', '>', ZERO);
   if (search) {
     const named = context.db
       .selectFrom('records')

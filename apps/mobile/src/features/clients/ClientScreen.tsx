@@ -50,17 +50,20 @@ function ClientCards({ account }: { account: ClientAccount }): ReactElement {
   const go = useGo();
   const run = useRun();
   const attempt = useAttempt();
+  const { money } = useFormat();
   const { client } = account;
   const documents = usePagedRead('documents', { clientId: client.id });
   const [firstOpen, secondOpen] = useRead('openInvoices', { clientId: client.id, limit: 2 }).data ?? [];
   const write = (kind: DocumentKind) => () =>
     go.navigate('DocumentForm', { id: newId(), kind, clientId: client.id });
 
+  const hasDocuments = documents.data?.length !== 0;
+
   const remove = async (): Promise<void> => {
-    const question = documents.data?.length
+    const question = hasDocuments
       ? {
           title: `Archive ${client.name}?`,
-          message: 'They leave your client list. Their invoices, payments and balance stay.',
+          message: `They leave your client list. Their invoices stay${account.owed > 0 ? `, and they still owe ${money(account.owed)}` : ''}. Open one to restore them.`,
           yes: 'Archive',
         }
       : { title: `Delete ${client.name}?`, message: 'This cannot be undone.', yes: 'Delete' };
@@ -81,8 +84,18 @@ function ClientCards({ account }: { account: ClientAccount }): ReactElement {
             icon="create-outline"
             onPress={() => go.navigate('ClientForm', { id: client.id })}
           />
-          {client.deletedAt === undefined && (
-            <RoundButton label="Delete client" icon="trash-outline" onPress={() => attempt(remove)} />
+          {client.deletedAt === undefined ? (
+            <RoundButton
+              label={hasDocuments ? 'Archive client' : 'Delete client'}
+              icon={hasDocuments ? 'archive-outline' : 'trash-outline'}
+              onPress={() => attempt(remove)}
+            />
+          ) : (
+            <Button
+              kind="quiet"
+              label="Restore"
+              onPress={() => attempt(() => run('saveClient', { ...client, deletedAt: undefined }))}
+            />
           )}
         </>
       }

@@ -37,7 +37,9 @@ function DocumentCards({ detail }: { detail: DocumentDetail }): ReactElement {
             icon="eye-outline"
             onPress={() => go.navigate('Preview', { id })}
           />
-          <RoundButton label="More actions" icon="ellipsis-horizontal" onPress={openMenu} />
+          {plan.menu.length > 0 && (
+            <RoundButton label="More actions" icon="ellipsis-horizontal" onPress={openMenu} />
+          )}
         </>
       }
       actions={<ActionPill plan={plan} actions={actions} />}
@@ -50,7 +52,7 @@ function DocumentCards({ detail }: { detail: DocumentDetail }): ReactElement {
         />
       ) : (
         <EntriesCard statement={statement}>
-          {plan.offersDeposit && <Button kind="secondary" {...actions.deposit} />}
+          {plan.underPayments && <Button kind="secondary" {...actions[plan.underPayments]} />}
         </EntriesCard>
       )}
       <ItemsCard statement={statement} />

@@ -1,4 +1,4 @@
-import type { Statement } from '@baker/domain';
+import { counts, type Statement } from '@baker/domain';
 
 export type DocumentAction =
   | 'share'
@@ -24,7 +24,7 @@ export interface ActionPlan {
   lesser: DocumentAction[];
   menu: DocumentAction[];
   /** Under a quote's payments. */
-  offersDeposit: boolean;
+  underPayments?: DocumentAction;
 }
 
 function offered(...actions: (DocumentAction | false)[]): DocumentAction[] {
@@ -33,10 +33,10 @@ function offered(...actions: (DocumentAction | false)[]): DocumentAction[] {
 
 export function actionPlan({ document, status, figures, ledger, owed }: Statement): ActionPlan {
   const refund = figures.paid > 0 && 'refund';
-  if (status === 'converted')
-    return { main: 'openInvoice', lesser: ['share'], menu: ['delete'], offersDeposit: false };
-  if (ledger.cancelled)
-    return { main: 'share', lesser: [], menu: offered(refund, 'reopen', 'delete'), offersDeposit: false };
+  // Once it is closed, the refusal's advice to void or decline it would lead nowhere.
+  const deleteIfEmpty = !ledger.entries.some(counts) && 'delete';
+  if (status === 'converted') return { main: 'openInvoice', lesser: ['share'], menu: offered(deleteIfEmpty) };
+  if (ledger.cancelled) return { main: 'share', lesser: [], menu: offered(refund, 'reopen', deleteIfEmpty) };
 
   if (document.kind === 'quote') {
     const accepted = status === 'accepted';
@@ -45,14 +45,14 @@ export function actionPlan({ document, status, figures, ledger, owed }: Statemen
       main: accepted ? 'convert' : 'accept',
       lesser: offered('share', accepted ? remind : 'decline'),
       menu: offered('edit', !accepted && remind, refund, accepted && 'decline', 'delete'),
-      offersDeposit: figures.balance > 0,
+      underPayments:
+        figures.balance === 0 ? undefined : figures.paid > 0 && figures.depositDue === 0 ? 'pay' : 'deposit',
     };
   }
   const payable = figures.balance > 0;
   return {
     main: payable ? 'pay' : 'share',
     lesser: offered(payable && 'share', status === 'draft' && 'issue', owed > 0 && 'remind'),
-    menu: offered('edit', refund, owed > 0 && 'writeOff', 'void', 'delete'),
-    offersDeposit: false,
+    menu: offered('edit', refund, owed > 0 && 'writeOff', status !== 'draft' && 'void', 'delete'),
   };
 }

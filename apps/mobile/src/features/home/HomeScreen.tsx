@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { DocumentRow } from '@baker/store';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card, CardButton } from '@/components/Card';
@@ -63,6 +64,25 @@ function TileGrid({ shown }: { shown: Tile[] }): ReactElement {
   );
 }
 
+function MoneyCard({
+  title,
+  rows,
+  aside,
+}: {
+  title: string;
+  rows: DocumentRow[];
+  aside?: ReactNode;
+}): ReactNode {
+  if (rows.length === 0) return null;
+  return (
+    <Card title={title} aside={aside}>
+      {rows.map((row) => (
+        <OwedLine key={row.id} row={row} />
+      ))}
+    </Card>
+  );
+}
+
 function Shortcuts(): ReactElement {
   const go = useGo();
   return (
@@ -99,23 +119,13 @@ export function HomeScreen(): ReactElement {
         {([dashboard, lowStock]) => (
           <>
             <TileGrid shown={tiles(dashboard, lowStock, format)} />
-            {dashboard.waiting.length > 0 && (
-              <Card
-                title="Owed to you"
-                aside={<Button kind="quiet" label="See all" onPress={() => go.navigate('Owed')} />}
-              >
-                {dashboard.waiting.map((row) => (
-                  <OwedLine key={row.id} row={row} />
-                ))}
-              </Card>
-            )}
-            {dashboard.toRefund.length > 0 && (
-              <Card title="To refund">
-                {dashboard.toRefund.map((row) => (
-                  <OwedLine key={row.id} row={row} />
-                ))}
-              </Card>
-            )}
+            <MoneyCard
+              title="Owed to you"
+              rows={dashboard.waiting}
+              aside={<Button kind="quiet" label="See all" onPress={() => go.navigate('Owed')} />}
+            />
+            <MoneyCard title="Deposits to come" rows={dashboard.depositsAwaited} />
+            <MoneyCard title="To refund" rows={dashboard.toRefund} />
             <Shortcuts />
           </>
         )}

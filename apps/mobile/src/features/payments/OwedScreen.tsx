@@ -36,7 +36,7 @@ export function OwedScreen(): ReactElement {
         render={(item) =>
           item.type === 'invoice' ? (
             <Card>
-              <OwedLine row={item.row} />
+              <OwedLine withRemind row={item.row} />
             </Card>
           ) : (
             <Row apart testID="age-group">

@@ -57,7 +57,8 @@ export function depositRemark(dues: Dues, today: Day, format: Formatter): Remark
   if (dues.depositDue === 0) return undefined;
   const deposit = `Deposit of ${format.money(dues.depositDue)}`;
   if (!dues.depositDueDate) return { text: `${deposit} due`, tone: 'warning' };
-  const day = format.dayAndMonth(dues.depositDueDate);
+  const isThisYear = dues.depositDueDate.slice(0, 4) === today.slice(0, 4);
+  const day = (isThisYear ? format.dayAndMonth : format.day)(dues.depositDueDate);
   return isDepositLate(dues, today)
     ? { text: `${deposit} overdue since ${day}`, tone: 'bad' }
     : { text: `${deposit} due by ${day}`, tone: 'warning' };
@@ -66,6 +67,8 @@ export function depositRemark(dues: Dues, today: Day, format: Formatter): Remark
 /** The one thing that a list row has room to say: lateness, else a deposit, else the due date. */
 export function rowRemark(row: DocumentRow, today: Day, format: Formatter): Remark | undefined {
   if (row.toRefund > 0) return { text: `${format.money(row.toRefund)} to refund`, tone: 'warning' };
+  if (row.status === 'paid' && row.paid < row.total)
+    return { text: `${format.money(row.total - row.paid)} written off`, tone: 'second' };
   const due = dueRemark(row, today, format);
   return isOverdue(row, today) ? due : (depositRemark(row, today, format) ?? due);
 }

@@ -13,6 +13,7 @@ import { useFormat } from '@/data/business';
 import { PickerEntry } from '@/forms/ChoiceEntry';
 import { QuantityEntry } from '@/forms/TextEntry';
 import { useCreated } from '@/forms/useCreated';
+import { useRemoveRow } from '@/forms/useRemoveRow';
 import { useGo } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
 import { measureChoices } from '../measure-choices';
@@ -74,6 +75,7 @@ export function IngredientsCard({ schemas, stock }: PricingProps): ReactElement 
   const go = useGo();
   const { control } = useFormContext<TypedRecipe>();
   const { fields, append, remove } = useFieldArray({ control, name: 'ingredients', keyName: 'key' });
+  const removeRow = useRemoveRow(remove);
   const items = useMemo(() => [...stock.values()], [stock]);
   const choices = useMemo(() => namedChoices(items), [items]);
   const add = (item: StockItem | undefined): void =>
@@ -89,7 +91,7 @@ export function IngredientsCard({ schemas, stock }: PricingProps): ReactElement 
           position={position}
           item={stock.get(stockItemId)}
           schemas={schemas}
-          onRemove={remove}
+          onRemove={removeRow}
         />
       ))}
       {fields.length >= field.LIMITS.rows ? (

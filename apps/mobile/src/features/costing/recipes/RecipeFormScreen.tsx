@@ -2,10 +2,11 @@ import type { Recipe, StockItem } from '@baker/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { RoundButton } from '@/components/Button';
+import { RoundButton, Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Pair } from '@/components/layout';
 import { both } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
 import { confirm } from '@/components/overlays';
 import { ScreenOf } from '@/components/Screen';
 import { useBusiness, useFormat } from '@/data/business';
@@ -15,7 +16,7 @@ import { FormScreen } from '@/forms/FormScreen';
 import { MoneyEntry, NumberEntry, TextEntry } from '@/forms/TextEntry';
 import { useLeaveGuard } from '@/forms/useLeaveGuard';
 import { useSubmit } from '@/forms/useSubmit';
-import type { RouteProps } from '@/navigation/routes';
+import { type RouteProps, useGo } from '@/navigation/routes';
 import { IngredientsCard } from './IngredientsCard';
 import { LivePrice, PriceCard } from './PriceCard';
 import { recipeForm, type TypedRecipe, typedRecipe } from './recipe-form';
@@ -29,6 +30,7 @@ function RecipeEditor({
   recipe: Recipe | null;
   items: StockItem[];
 }): ReactElement {
+  const go = useGo();
   const run = useRun();
   const format = useFormat();
   const business = useBusiness();
@@ -80,6 +82,11 @@ function RecipeEditor({
           <NumberEntry name="labourMinutes" label="Labour" after="min" hint="At your hourly rate." />
           <MoneyEntry name="overhead" label="Overhead" hint="Oven, boxes, extras." />
         </Pair>
+        {business.hourlyRate === undefined && (
+          <Notice tone="second" message="Labour needs an hourly rate before it can be priced.">
+            <Button kind="secondary" label="Set your hourly rate" onPress={() => go.navigate('Settings')} />
+          </Notice>
+        )}
       </Card>
     </FormScreen>
   );

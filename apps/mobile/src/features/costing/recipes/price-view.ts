@@ -29,6 +29,7 @@ export function marginText(
   { marginPct, ownPrice }: RecipeNumbers,
   format: Formatter,
 ): string {
+  if (price.cost === 0 && price.charged === 0) return 'Add ingredients below to see what to charge.';
   const share = price.profitSharePct === null ? '—' : `${format.number(price.profitSharePct)}%`;
   const profit = `Profit ${format.money(price.profit)}, ${share} of the price.`;
   if (ownPrice === undefined) return `${format.number(marginPct)}% on top of cost. ${profit}`;

@@ -20,7 +20,7 @@ import { useLeaveGuard } from '@/forms/useLeaveGuard';
 import { useSubmit } from '@/forms/useSubmit';
 import type { RouteProps } from '@/navigation/routes';
 import { measureChoices } from '../measure-choices';
-import { stockForm, type TypedStockItem, typedStockItem } from './stock-form';
+import { stockForm, type TypedStockItem, typedStockItem, fieldsAfterUnitChange } from './stock-form';
 
 const KINDS = [
   { value: 'ingredient', label: 'Ingredient' },
@@ -33,7 +33,7 @@ function StockEditor({ id, level }: { id: string; level: StockLevel | null }): R
   const format = useFormat();
   const attempt = useAttempt();
   const [opened] = useState(level);
-  const schema = useMemo(() => stockForm(id, format), [id, format]);
+  const schema = useMemo(() => stockForm(id, opened?.onHand !== undefined, format), [id, opened, format]);
   const form = useForm<TypedStockItem, unknown, StockItemDraft>({
     mode: 'onTouched',
     resolver: zodResolver(schema),
@@ -82,11 +82,12 @@ function StockEditor({ id, level }: { id: string; level: StockLevel | null }): R
           name="unit"
           label="Kept in"
           choices={UNITS}
-          onChosen={(chosen) => {
-            // A pack that is already described keeps its unit: 1000 g must not turn into 1000 kg.
-            const { packSize, packUnit } = form.getValues();
-            if (packSize === '' || !measuresLike(chosen).includes(packUnit))
-              form.setValue('packUnit', chosen);
+          onChosen={(_chosen, before) => {
+            const typed = form.getValues();
+            form.reset(
+              { ...typed, ...fieldsAfterUnitChange(typed, before, format) },
+              { keepDefaultValues: true },
+            );
           }}
         />
       </Card>

@@ -6,6 +6,7 @@ import {
   stockItemSchema,
   type StockItem,
   type StockUnit,
+  levelIn,
 } from '@baker/domain';
 import type { StockItemDraft, StockLevel } from '@baker/store';
 import { z } from 'zod';
@@ -20,7 +21,12 @@ export interface TypedStockItem extends Record<
   packUnit: Measure;
 }
 
-export function stockForm(id: string, format: Formatter): z.ZodType<StockItemDraft, TypedStockItem> {
+/** An item that has been counted needs its count: left blank, the old one would be read in a new unit. */
+export function stockForm(
+  id: string,
+  counted: boolean,
+  format: Formatter,
+): z.ZodType<StockItemDraft, TypedStockItem> {
   const { shape } = stockItemSchema;
   const positive = numberInput(format, 'quantity', field.positiveQuantity);
   const level = orBlank(numberInput(format, 'quantity'));
@@ -32,7 +38,7 @@ export function stockForm(id: string, format: Formatter): z.ZodType<StockItemDra
       packSize: positive,
       packUnit: shape.packUnit.unwrap(),
       packPrice: orBlank(numberInput(format, 'price')),
-      onHand: level,
+      onHand: counted ? numberInput(format, 'quantity') : level,
       lowThreshold: level,
       gramsPerCup: orBlank(positive),
       gramsEach: orBlank(positive),
@@ -55,5 +61,25 @@ export function typedStockItem(level: StockLevel | null, format: Formatter): Typ
     lowThreshold: typedOrBlank(format, item.lowThreshold),
     gramsPerCup: typedOrBlank(format, item.gramsPerCup),
     gramsEach: typedOrBlank(format, item.gramsEach),
+  };
+}
+
+/** The fields that must change with the unit, so that 5000 g never turns into 5000 kg. What cannot be converted is cleared. */
+export function fieldsAfterUnitChange(
+  typed: TypedStockItem,
+  from: StockUnit,
+  format: Formatter,
+): Partial<TypedStockItem> {
+  const read = (text: string): string | undefined =>
+    numberInput(format, 'quantity', field.quantity).safeParse(text).data;
+  const carried = (text: string): string => {
+    const level = read(text);
+    return typedOrBlank(format, level && levelIn(level, from, typed.unit));
+  };
+  const keepsPack = typed.packSize !== '' && measuresLike(typed.unit).includes(typed.packUnit);
+  return {
+    onHand: carried(typed.onHand),
+    lowThreshold: carried(typed.lowThreshold),
+    ...(!keepsPack && { packSize: '', packUnit: typed.unit }),
   };
 }

@@ -84,6 +84,11 @@ function DocumentEditor({
   const isUnissuedInvoice = kind === 'invoice' && (opened?.status ?? 'draft') === 'draft';
 
   const save = async (draft: DocumentDraft, keepAsDraft = false, agreedToRefund?: Money): Promise<void> => {
+    const movesMoney = opened && opened.figures.paid > 0 && draft.clientId !== opened.document.clientId;
+    if (movesMoney && agreedToRefund === undefined) {
+      const message = `The ${format.money(opened.figures.paid)} paid by ${detail?.client.name ?? 'this client'} will count as paid by the new client, on receipts and in the export too.`;
+      if (!(await confirm({ title: 'Move the payments too?', message, yes: 'Change the client' }))) return;
+    }
     try {
       await run('saveDocument', { draft, keepAsDraft, agreedToRefund });
     } catch (error) {

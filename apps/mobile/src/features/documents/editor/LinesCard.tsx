@@ -14,6 +14,7 @@ import { useAttempt } from '@/data/failure';
 import { useRead, useStore } from '@/data/store';
 import { BesideField } from '@/forms/Labelled';
 import { MoneyEntry, NumberEntry, TextEntry } from '@/forms/TextEntry';
+import { useRemoveRow } from '@/forms/useRemoveRow';
 import { blankLine, type TypedDocument } from './document-form';
 
 const LineFields = memo(function LineFields({
@@ -65,6 +66,7 @@ export function LinesCard(): ReactElement {
   const format = useFormat();
   const { control, getValues } = useFormContext<TypedDocument>();
   const { fields, append, remove, update } = useFieldArray({ control, name: 'lines', keyName: 'key' });
+  const removeRow = useRemoveRow(remove);
   const store = useStore();
   const attempt = useAttempt();
   const recipes = useRead('recipeNames').data;
@@ -91,7 +93,7 @@ export function LinesCard(): ReactElement {
   return (
     <Card title="Items">
       {fields.map(({ key }, position) => (
-        <LineFields key={key} position={position} onRemove={fields.length > 1 ? remove : undefined} />
+        <LineFields key={key} position={position} onRemove={fields.length > 1 ? removeRow : undefined} />
       ))}
       {fields.length >= field.LIMITS.rows ? (
         <Notice tone="second" message={`A document holds at most ${field.LIMITS.rows} items.`} />

@@ -102,6 +102,11 @@ export function documentForm(id: string, kind: DocumentKind, format: Formatter):
         !asksForDeposit(deposit.value) || field.day.safeParse(depositDueDate).success,
       { path: ['depositDueDate'], error: 'Choose a date.' },
     )
+    .refine(
+      ({ deposit, depositDueDate, endDate }) =>
+        kind === 'quote' || !asksForDeposit(deposit.value) || depositDueDate <= endDate,
+      { path: ['depositDueDate'], error: 'This is after the due date.' },
+    )
     .transform(({ endDate, deposit, depositDueDate, ...rest }): DocumentDraft => ({
       ...flatten(rest),
       ...(kind === 'quote' ? { validUntil: endDate } : { dueDate: endDate }),

@@ -1,7 +1,7 @@
 import type { DocumentRow } from '@baker/store';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, RoundButton } from '@/components/Button';
 import { Row } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
@@ -9,16 +9,16 @@ import { useFormat } from '@/data/business';
 import { useToday } from '@/data/today';
 import { ONCE, useGo } from '@/navigation/routes';
 import { space } from '@/theme';
-import { openPayment, openRefund } from '../sheets/open';
+import { openPayment, openRefund, openReminder } from '../sheets/open';
 import { rowRemark } from '../standing';
 
 /** A document with money outstanding, either way, and the button that settles it. */
-export function OwedLine({ row }: { row: DocumentRow }): ReactElement {
+export function OwedLine({ row, withRemind }: { row: DocumentRow; withRemind?: boolean }): ReactElement {
   const go = useGo();
   const format = useFormat();
   const remark = rowRemark(row, useToday(), format);
   return (
-    <Row testID="owed-line">
+    <Row gap="xs" testID="owed-line">
       <Tappable style={styles.summary} onPress={() => go.navigate('Document', { id: row.id }, ONCE)}>
         <Text type="strong" numberOfLines={2}>
           {row.clientName}
@@ -37,6 +37,13 @@ export function OwedLine({ row }: { row: DocumentRow }): ReactElement {
           </Text>
         )}
       </Tappable>
+      {withRemind && (
+        <RoundButton
+          label={`Remind about ${row.number}`}
+          icon="chatbubble-ellipses-outline"
+          onPress={() => openReminder(row.id)}
+        />
+      )}
       {row.toRefund > 0 ? (
         <Button
           kind="secondary"

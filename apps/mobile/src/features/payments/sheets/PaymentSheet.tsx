@@ -33,7 +33,8 @@ export function PaymentSheet({
   const format = useFormat();
   const run = useRun();
   const attempt = useAttempt();
-  const { ledger, document } = detail.statement;
+  const { ledger, document, figures } = detail.statement;
+  const [isDeposit] = useState(document.kind === 'quote' && (figures.paid <= 0 || figures.depositDue > 0));
   const [suggestions] = useState(() => (correcting ? [] : suggestedAmounts(ledger)));
   const handover = useHandover(
     correcting
@@ -55,7 +56,8 @@ export function PaymentSheet({
     await run('changeLedger', { documentId: document.id, action: { do: verb, ...payment } });
     closeSheet();
     if (correcting) return toastDone('Payment corrected');
-    toastDone(`${format.money(payment.amount)} recorded`, () =>
+    const tip = payment.tip > 0 ? ` and a tip of ${format.money(payment.tip)}` : '';
+    toastDone(`${format.money(payment.amount)}${tip} recorded`, () =>
       attempt(() =>
         run('changeLedger', { documentId: document.id, action: { do: 'remove', id: payment.id } }),
       ),
@@ -79,7 +81,7 @@ export function PaymentSheet({
 
   return (
     <HandoverSheet
-      title={correcting ? 'Correct payment' : document.kind === 'quote' ? 'Take deposit' : 'Record payment'}
+      title={correcting ? 'Correct payment' : isDeposit ? 'Take deposit' : 'Record payment'}
       subtitle={subtitle}
       handover={handover}
       refusal={refusal}

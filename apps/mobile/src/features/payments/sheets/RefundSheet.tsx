@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Choices } from '@/components/Choices';
 import { FigureLine } from '@/components/Figures';
 import { closeSheet } from '@/components/overlays';
-import { toastDone } from '@/components/toast';
+import { toastDone, toastFailure } from '@/components/toast';
 import { useFormat } from '@/data/business';
 import { useRun } from '@/data/store';
 import { MoneyEntry } from '@/forms/TextEntry';
@@ -26,12 +26,15 @@ export function RefundSheet({ detail, subtitle, lastMethod }: DocumentSheetProps
     method: lastMethod,
   });
   const { typed } = handover;
-  const [reason, setReason] = useState<'owedAgain' | 'goodwill'>('owedAgain');
+  // Neither is a safe guess: one chases a client who was just refunded, and the other gives money away.
+  const [reason, setReason] = useState<'owedAgain' | 'goodwill'>();
   const goodwill = reason === 'goodwill';
   const { result, refusal } = trial(typed, (refund) =>
     figuresAfter(ledger, { do: 'refund', goodwill, ...refund }, handover.moment),
   );
   const onlyOverpayment = typed !== undefined && typed.amount <= figures.toRefund;
+  const asksReason = document.kind === 'invoice' && !ledger.cancelled && !onlyOverpayment;
+  const isUndecided = asksReason && reason === undefined;
 
   const save = async (refund: TippedHandover): Promise<void> => {
     await run('changeLedger', { documentId: document.id, action: { do: 'refund', goodwill, ...refund } });
@@ -49,11 +52,13 @@ export function RefundSheet({ detail, subtitle, lastMethod }: DocumentSheetProps
         ledger.cancelled ? (
           <FigureLine strong label="You keep" value={result ? format.money(result.paid) : '—'} />
         ) : (
-          <BalanceAfter figures={result} />
+          <BalanceAfter figures={isUndecided ? undefined : result} />
         )
       }
       saveLabel={typed ? `Refund ${format.money(typed.amount)}` : 'Refund'}
-      onSave={() => handover.submit(save)}
+      onSave={() =>
+        isUndecided ? toastFailure('Choose Still owed or Goodwill first.') : handover.submit(save)
+      }
       lead={
         <MoneyEntry
           large
@@ -63,7 +68,7 @@ export function RefundSheet({ detail, subtitle, lastMethod }: DocumentSheetProps
         />
       }
     >
-      {document.kind === 'invoice' && !ledger.cancelled && !onlyOverpayment && (
+      {asksReason && (
         <Choices
           look="tiles"
           label="After the refund"

@@ -2,6 +2,7 @@ import { type Client, type PaymentMethod, spreadShares, trial } from '@baker/dom
 import type { DocumentRow } from '@baker/store';
 import { type ReactElement, useState } from 'react';
 import { AmountRow } from '@/components/AmountRow';
+import { Button } from '@/components/Button';
 import { FigureLine } from '@/components/Figures';
 import { both, dataOf, NotLoaded } from '@/components/Loaded';
 import { closeSheet } from '@/components/overlays';
@@ -48,6 +49,15 @@ function SpreadForm(props: {
       subtitle={`${client.name}, earliest due first`}
       handover={handover}
       refusal={refusal}
+      waysOut={
+        refusal?.code === 'above-owed' && (
+          <Button
+            kind="secondary"
+            label={`Record ${format.money(refusal.amount)} only`}
+            onPress={() => handover.submit((payment) => save({ ...payment, amount: refusal.amount }))}
+          />
+        )
+      }
       outcome={<FigureLine strong label="Owes after" value={view.owedAfter} />}
       saveLabel={`Record ${typed ? format.money(typed.amount) : 'payment'}`}
       onSave={() => handover.submit(save)}
