@@ -44,7 +44,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'create index documentsByKind on documentFigures (kind, issueDate, createdAt, numberKey, clientId)',
     'create index documentsByStatus on documentFigures (kind, status, issueDate, createdAt)',
     'create index documentsByClient on documentFigures (clientId, issueDate, createdAt)',
-    'create index documentsOwed on documentFigures (dueDate, createdAt, owed) where owed > 0',
+    'create index documentsOwed on documentFigures (dueDate, createdAt, owed, depositDue, depositDueDate, id) where owed > 0',
     'create index documentsOwedByKind on documentFigures (kind, issueDate, createdAt) where owed > 0',
     'create index documentsToRefund on documentFigures (kind, issueDate, createdAt) where toRefund > 0',
     `create table takings (

@@ -43,7 +43,7 @@ CREATE TABLE documentFigures (
 CREATE INDEX documentsByKind on documentFigures (kind, issueDate, createdAt, numberKey, clientId);
 CREATE INDEX documentsByStatus on documentFigures (kind, status, issueDate, createdAt);
 CREATE INDEX documentsByClient on documentFigures (clientId, issueDate, createdAt);
-CREATE INDEX documentsOwed on documentFigures (dueDate, createdAt, owed) where owed > 0;
+CREATE INDEX documentsOwed on documentFigures (dueDate, createdAt, owed, depositDue, depositDueDate, id) where owed > 0;
 CREATE INDEX documentsOwedByKind on documentFigures (kind, issueDate, createdAt) where owed > 0;
 CREATE INDEX documentsToRefund on documentFigures (kind, issueDate, createdAt) where toRefund > 0;
 CREATE TABLE takings (
