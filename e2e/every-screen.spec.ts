@@ -171,3 +171,11 @@ for (const [phone, settings] of Object.entries(PHONES)) {
     });
   });
 }
+
+test('fields follow a change to dark while the app is open', async ({ baker, page }) => {
+  await baker.start();
+  await baker.tap(/^Price a recipe/);
+  await expect(baker.field('Margin')).toHaveCSS('color', 'rgb(30, 26, 27)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(baker.field('Margin')).toHaveCSS('color', 'rgb(225, 223, 211)');
+});

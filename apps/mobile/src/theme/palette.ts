@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   canvas: '#E1DFD3',
@@ -44,8 +45,16 @@ export type Scheme = keyof typeof PALETTES;
 /** The colours that text and icons may take. */
 export type Tone = 'text' | 'second' | 'muted' | 'accent' | 'onAccent' | 'good' | 'warning' | 'bad';
 
+function systemScheme(): Scheme {
+  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+// One listener for the whole app. With one for each component, some miss a change in a browser.
+const useSystem = create(() => ({ scheme: systemScheme() }));
+Appearance.addChangeListener(() => useSystem.setState({ scheme: systemScheme() }));
+
 export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSystem(({ scheme }) => scheme);
 }
 
 export function usePalette(): Palette {
