@@ -1,5 +1,5 @@
 import type { Day, Formatter, Statement } from '@baker/domain';
-import { isPaymentExpected, openDeposit } from './expected-payment';
+import { isPaymentExpected } from './expected-payment';
 import type { Parties } from './parties';
 
 function dueWording(dueDate: Day | undefined, format: Formatter, today: Day): string {
@@ -13,7 +13,7 @@ function request(statement: Statement, format: Formatter, today: Day): string {
   const subject = `${document.kind} ${document.number}`;
   if (!isPaymentExpected(statement)) return `Nothing is due on ${subject}.`;
 
-  const deposit = openDeposit(statement);
+  const deposit = figures.depositDue;
   const depositDue = `${format.money(deposit)} ${dueWording(document.deposit?.dueDate, format, today)}`;
   const depositName = figures.paid > 0 ? 'remaining deposit' : 'deposit';
   if (document.kind === 'quote') {

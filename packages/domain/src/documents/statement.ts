@@ -45,7 +45,9 @@ export function statementOf(sources: StatementSources): Statement {
     cancelled: document.status === 'void' || document.status === 'declined',
     entries,
   };
-  const figures = ledgerFigures(ledger);
+  // A converted quote holds no money and asks for none: its invoice does both.
+  const isConvertedQuote = document.kind === 'quote' && sources.converted;
+  const figures = ledgerFigures(isConvertedQuote ? { ...ledger, entries: [], cancelled: true } : ledger);
   const status = statusOf(sources, figures);
   const owed = status === 'unpaid' || status === 'partial' ? figures.balance : 0;
   return { document, status, totals, ledger, figures, owed };

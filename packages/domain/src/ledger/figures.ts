@@ -31,6 +31,11 @@ export function counts(entry: Entry): boolean {
   return entry.deletedAt === undefined;
 }
 
+/** Money going back to the client is negative. */
+export function signedAmount({ kind, amount }: Entry): Money {
+  return kind === 'refund' ? -toMoney(amount) : toMoney(amount);
+}
+
 export function ledgerFigures({ total, deposit, cancelled, currency, entries }: Ledger): Figures {
   const counted = entries.filter(counts);
   const sumOf = (kind: EntryKind): Money =>
@@ -80,9 +85,9 @@ export function ledgerLines(ledger: Ledger): LedgerLine[] {
   let paid = 0;
   let writtenOff = 0;
   return entries.map((entry) => {
-    const amount = counts(entry) ? toMoney(entry.amount) : 0;
+    const amount = counts(entry) ? signedAmount(entry) : 0;
     if (entry.kind === 'writeOff') writtenOff += amount;
-    else paid += entry.kind === 'refund' ? -amount : amount;
+    else paid += amount;
     return { entry, paidAfter: paid, balanceAfter: Math.max(ledger.total - paid - writtenOff, 0) };
   });
 }

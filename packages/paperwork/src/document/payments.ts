@@ -7,6 +7,7 @@ import {
   METHOD_NAMES,
   type Statement,
   toMoney,
+  signedAmount,
 } from '@baker/domain';
 import { type Content, type Html, html } from '../page/html';
 import { isolated, sums } from '../page/parts';
@@ -14,13 +15,13 @@ import { settlementRows } from './settlement';
 
 function entryRow(entry: Entry, format: Formatter): Html {
   const method = entry.method && ` · ${METHOD_NAMES[entry.method]}`;
-  const amount = toMoney(entry.amount);
+
   const tip = toMoney(entry.tip);
   const tipRemark = tip > 0 && html`<span class="quiet">(plus a ${isolated(format.money(tip))} tip)</span>`;
   return html`<tr>
     <td class="date">${isolated(format.day(entry.paidOn))}</td>
     <td class="wide">${ENTRY_NAMES[entry.kind]}${method} ${tipRemark}</td>
-    <td class="number">${isolated(format.money(entry.kind === 'refund' ? -amount : amount))}</td>
+    <td class="number">${isolated(format.money(signedAmount(entry)))}</td>
   </tr>`;
 }
 

@@ -1,5 +1,4 @@
 import type { Figures, Formatter, Statement } from '@baker/domain';
-import { openDeposit } from '../expected-payment';
 import { html } from '../page/html';
 import { type Fact, type Facts, isolated } from '../page/parts';
 import { shareLabel } from './share-label';
@@ -25,7 +24,7 @@ export function outcomeRow({ toRefund, balance }: Figures, balanceLabel: string,
 }
 
 function depositDueRow(statement: Statement, name: string, format: Formatter): Fact | false {
-  const amount = openDeposit(statement);
+  const amount = statement.figures.depositDue;
   const dueDate = statement.document.deposit?.dueDate;
   const label = [name, dueDate && html` by ${isolated(format.day(dueDate))}`];
   return amount > 0 && { label, value: format.money(amount) };

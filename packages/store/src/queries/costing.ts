@@ -1,28 +1,15 @@
-import {
-  isLowStock,
-  priceFromStock,
-  type Recipe,
-  type RecipePricing,
-  type StockItem,
-  stockOnHand,
-} from '@baker/domain';
+import { priceFromStock, type Recipe, type RecipePricing, type StockItem } from '@baker/domain';
 import { sql } from 'kysely';
 import type { QueryContext } from '../context';
 import {
   readByName,
-  readChildren,
   readRecord,
   requireBusiness,
   byName,
   type NameSearch,
   readRecords,
 } from '../records/read';
-
-export interface StockLevel {
-  item: StockItem;
-  onHand?: string;
-  low: boolean;
-}
+import type { StockLevel } from '../records/stock-cache';
 
 export function stockItems(context: QueryContext): Promise<StockItem[]> {
   return readByName(context, 'stockItems');
@@ -44,13 +31,6 @@ export async function stockLevels(
     onHand: onHand ?? undefined,
     low: low === 1,
   }));
-}
-
-export async function stockLevel(context: QueryContext, id: string): Promise<StockLevel | null> {
-  const item = await readRecord(context, 'stockItems', id);
-  if (!item) return null;
-  const onHand = stockOnHand(await readChildren(context, 'stockMoves', [id]));
-  return { item, onHand, low: isLowStock(item, onHand) };
 }
 
 export async function lowStockCount({ db }: QueryContext): Promise<number> {

@@ -1,3 +1,4 @@
+export { stockLevel } from '../records/stock-cache';
 export { business, hasDocuments } from './business';
 export { client, clientNames, clients } from './clients';
 export {
@@ -7,7 +8,6 @@ export {
   recipeNames,
   recipes,
   stockItems,
-  stockLevel,
   stockLevels,
 } from './costing';
 export { dashboard } from './dashboard';

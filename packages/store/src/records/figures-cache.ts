@@ -5,8 +5,6 @@ import { searchKey } from './search-key';
 import { readSale } from './statements';
 
 function figuresRow({ document, status, totals, figures, owed }: Statement): DocumentFiguresTable {
-  // A converted quote's money is on its invoice, so sums over this table count it once.
-  const held = status === 'converted' ? { paid: 0, balance: 0, toRefund: 0, depositDue: 0 } : figures;
   return {
     id: document.id,
     kind: document.kind,
@@ -18,11 +16,11 @@ function figuresRow({ document, status, totals, figures, owed }: Statement): Doc
     dueDate: (document.kind === 'quote' ? document.validUntil : document.dueDate) ?? null,
     createdAt: document.createdAt,
     total: totals.total,
-    paid: held.paid,
-    balance: held.balance,
+    paid: figures.paid,
+    balance: figures.balance,
     owed,
-    toRefund: held.toRefund,
-    depositDue: held.depositDue,
+    toRefund: figures.toRefund,
+    depositDue: figures.depositDue,
     depositDueDate: document.deposit?.dueDate ?? null,
   };
 }

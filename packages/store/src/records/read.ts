@@ -4,7 +4,7 @@ import type { QueryContext } from '../context';
 import type { Tables } from '../database/tables';
 import { contains } from './search-key';
 
-export function parseBodies<Type extends RecordType>(rows: readonly { body: string }[]): RecordOf<Type>[] {
+function parseBodies<Type extends RecordType>(rows: readonly { body: string }[]): RecordOf<Type>[] {
   return rows.map(({ body }) => JSON.parse(body) as RecordOf<Type>);
 }
 

@@ -16,8 +16,11 @@ export type Session =
 
 export const useSession = create<Session>(() => ({ state: 'restoring' }));
 
+let client: ApiClient | undefined;
+
+/** One for the whole app, since it is the client that keeps to one refresh at a time. */
 function api(): ApiClient {
-  return createApiClient(apiAddress());
+  return (client ??= createApiClient(apiAddress()));
 }
 
 function currentSignIn(): SignIn | undefined {
@@ -64,13 +67,10 @@ export async function signOut(): Promise<void> {
       .catch(() => undefined);
 }
 
-let confirming = false;
-
 /** Asks the server whether this sign-in still stands. Only its definite no signs the baker out. */
 export async function confirmSession(): Promise<void> {
   const asked = currentSignIn();
-  if (!asked || confirming) return;
-  confirming = true;
+  if (!asked) return;
   try {
     const answer = await api().confirm(asked);
     if (currentSignIn() !== asked || answer === asked) return;
@@ -79,7 +79,5 @@ export async function confirmSession(): Promise<void> {
     await keep(answer);
   } catch {
     // No answer. The next reconnection asks again.
-  } finally {
-    confirming = false;
   }
 }

@@ -9,6 +9,7 @@ import {
   METHOD_NAMES,
   type Statement,
   toMoney,
+  signedAmount,
 } from '@baker/domain';
 import type { IconName } from '@/components/Icon';
 import { dotted } from '@/components/words';
@@ -51,7 +52,6 @@ function changeText(change: EntryChange, format: Formatter): string {
 
 export function entryViews({ ledger, document }: Statement, format: Formatter): EntryView[] {
   return ledgerLines(ledger).map(({ entry, balanceAfter, paidAfter }) => {
-    const amount = toMoney(entry.amount);
     const after = ledger.cancelled ? `${format.money(paidAfter)} held` : `${format.money(balanceAfter)} left`;
     const isDeposit =
       entry.kind === 'payment' && (document.kind === 'quote' || entry.documentId !== document.id);
@@ -60,7 +60,7 @@ export function entryViews({ ledger, document }: Statement, format: Formatter): 
       icon: ICONS[entry.kind],
       title: isDeposit ? 'Deposit' : entry.refundId ? 'Goodwill write-off' : ENTRY_NAMES[entry.kind],
       when: dotted(format.day(entry.paidOn), entry.method && METHOD_NAMES[entry.method]),
-      amount: format.money(entry.kind === 'refund' ? -amount : amount),
+      amount: format.money(signedAmount(entry)),
       outcome: counts(entry) ? after : 'Removed',
       removed: !counts(entry),
       remarks: [

@@ -24,11 +24,7 @@ export function gapText(name: string | undefined, gap: Gap): string {
 }
 
 /** Says both readings of a margin, since many bakers take 50% to mean half of the price. */
-export function marginText(
-  price: RecipePrice,
-  { marginPct, ownPrice }: RecipeNumbers,
-  format: Formatter,
-): string {
+function marginText(price: RecipePrice, { marginPct, ownPrice }: RecipeNumbers, format: Formatter): string {
   if (price.cost === 0 && price.charged === 0) return 'Add ingredients below to see what to charge.';
   const share = price.profitSharePct === null ? '—' : `${format.number(price.profitSharePct)}%`;
   const profit = `Profit ${format.money(price.profit)}, ${share} of the price.`;

@@ -83,12 +83,7 @@ function DocumentEditor({
   const leave = useLeaveGuard(form.formState.isDirty);
   const isUnissuedInvoice = kind === 'invoice' && (opened?.status ?? 'draft') === 'draft';
 
-  const save = async (draft: DocumentDraft, keepAsDraft = false, agreedToRefund?: Money): Promise<void> => {
-    const movesMoney = opened && opened.figures.paid > 0 && draft.clientId !== opened.document.clientId;
-    if (movesMoney && agreedToRefund === undefined) {
-      const message = `The ${format.money(opened.figures.paid)} paid by ${detail?.client.name ?? 'this client'} will count as paid by the new client, on receipts and in the export too.`;
-      if (!(await confirm({ title: 'Move the payments too?', message, yes: 'Change the client' }))) return;
-    }
+  const write = async (draft: DocumentDraft, keepAsDraft: boolean, agreedToRefund?: Money): Promise<void> => {
     try {
       await run('saveDocument', { draft, keepAsDraft, agreedToRefund });
     } catch (error) {
@@ -98,9 +93,17 @@ function DocumentEditor({
         message: error.describe(format.money),
         yes: 'Save the new total',
       };
-      return (await confirm(question)) ? save(draft, keepAsDraft, error.amount) : undefined;
+      return (await confirm(question)) ? write(draft, keepAsDraft, error.amount) : undefined;
     }
     leave(opened ? undefined : () => go.replace('Document', { id: draft.id }));
+  };
+
+  const save = async (draft: DocumentDraft, keepAsDraft = false): Promise<void> => {
+    if (opened && opened.figures.paid > 0 && draft.clientId !== opened.document.clientId) {
+      const message = `The ${format.money(opened.figures.paid)} paid by ${detail?.client.name ?? 'this client'} will count as paid by the new client, on receipts and in the export too.`;
+      if (!(await confirm({ title: 'Move the payments too?', message, yes: 'Change the client' }))) return;
+    }
+    await write(draft, keepAsDraft);
   };
 
   // The due date follows the issue date until the baker has chosen one.

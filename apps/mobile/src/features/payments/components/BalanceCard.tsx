@@ -17,7 +17,7 @@ import { statusLook } from '../standing';
 export function BalanceCard({ statement }: { statement: Statement }): ReactElement {
   const format = useFormat();
   const { headline, tone, remarks, paidPercent, figures } = balanceView(statement, useToday(), format);
-  const toRefund = statement.status === 'converted' ? 0 : statement.figures.toRefund;
+  const { toRefund } = statement.figures;
   return (
     <Card edge={tone} testID="balance-card">
       <Stack gap="xs">
