@@ -49,7 +49,7 @@ module.exports = {
       'Device services and SQL stay behind src/platform.',
       { path: '^apps/mobile/src/', pathNot: `^apps/mobile/src/platform/|${TESTS}` },
       {
-        path: 'node_modules/(expo-(sqlite|print|sharing|file-system|secure-store|linking)|react-native-webview|kysely)/',
+        path: 'node_modules/(expo-(sqlite|print|sharing|file-system|secure-store|linking|camera|contacts|notifications|image-picker|image-manipulator)|react-native-webview|kysely)/',
       },
     ),
     forbid(

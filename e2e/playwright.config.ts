@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-const WEB_PORT = 8099;
+const WEB_PORT = Number(process.env.E2E_PORT ?? 8099);
 
 export default defineConfig({
   outputDir: '../test-results',

@@ -1,3 +1,9 @@
+const { readdirSync } = require('node:fs');
+const { parse } = require('node:path');
+
+// test/stand-ins/camera.tsx stands in for expo-camera, and so on.
+const STAND_INS = readdirSync(`${__dirname}/test/stand-ins`).map((file) => parse(file).name);
+
 const UNCOMPILED = [
   '\\.pnpm',
   '(@|jest-)?(react-native|expo)',
@@ -5,6 +11,7 @@ const UNCOMPILED = [
   '@shopify/flash-list',
   'toastify-react-native',
   'kysely',
+  '@react-native-community/slider',
   'uuid',
 ];
 
@@ -28,7 +35,7 @@ function project(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       // jest-expo would follow tsconfig's path to the declarations.
       '^toastify-react-native$': require.resolve('toastify-react-native'),
-      '^expo-(sqlite|secure-store|file-system)$': '<rootDir>/test/stand-ins/$1.ts',
+      [`^expo-(${STAND_INS.join('|')})$`]: '<rootDir>/test/stand-ins/$1',
     },
   };
 }

@@ -42,3 +42,23 @@ export type SignIn = z.infer<typeof signInSchema>;
 
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
+
+export const seriesAnswerSchema = z.object({ series: seriesSchema });
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const newPasswordSchema = credentialsSchema.pick({ email: true, password: true }).extend({
+  code: z
+    .string('Enter the code from the email.')
+    .max(100, 'That is too long for a code.')
+    .transform((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
+    .pipe(z.string().min(1, 'Enter the code from the email.')),
+});
+export type NewPassword = z.infer<typeof newPasswordSchema>;
+
+export const deleteAccountSchema = z.object({
+  password: z
+    .string('Enter your password.')
+    .min(1, 'Enter your password.')
+    .max(256, 'A password has at most 256 characters.'),
+});

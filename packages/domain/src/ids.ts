@@ -15,3 +15,7 @@ export function goodwillWriteOffId(refundId: string): string {
 export function spreadShareId(spreadId: string, invoiceId: string): string {
   return v5(`share:${spreadId}:${invoiceId}`, NAMESPACE);
 }
+
+export function conflictIdFor(losingWriteId: string): string {
+  return v5(`conflict:${losingWriteId}`, NAMESPACE);
+}

@@ -1,4 +1,8 @@
+import { COSTING_REFUSALS } from './costing/refusals';
 import { type Money, moneyText } from './numbers/money';
+import { ORDER_REFUSALS } from './orders/refusals';
+import { REPRICING_REFUSALS } from './repricing/refusals';
+import { STOCK_REFUSALS } from './stock/refusals';
 
 const MESSAGES = {
   'not-positive': () => 'Enter an amount above 0.',
@@ -30,6 +34,11 @@ const MESSAGES = {
   'currency-in-use': () => 'The currency cannot change while you have quotes or invoices.',
   'record-too-large': () => 'That is too much to save. Shorten the text or remove some rows.',
   'same-prefix': () => 'Quotes and invoices need different prefixes.',
+  'conflict-missing': () => 'That conflict has already been settled.',
+  ...COSTING_REFUSALS,
+  ...ORDER_REFUSALS,
+  ...REPRICING_REFUSALS,
+  ...STOCK_REFUSALS,
 } as const satisfies Record<string, (amount: string) => string>;
 export type RefusalCode = keyof typeof MESSAGES;
 

@@ -32,6 +32,8 @@ export interface Store {
   query: <Name extends QueryName>(name: Name, ...input: QueryInput<Name>) => Promise<QueryResult<Name>>;
   /** Rejects with a `Refusal` when a rule says no, and then nothing has changed. */
   run: <Name extends CommandName>(name: Name, input: CommandInput<Name>) => Promise<CommandResult<Name>>;
+  /** Says that a form is open on a record, until the function that it returns is called. */
+  beginEdit: (id: string) => () => void;
   close: () => Promise<void>;
 }
 
@@ -68,6 +70,7 @@ export async function openStore({ file, accountId, series, clock, newId }: Store
         const moment = { today: dayOf(now), now: lastInstant };
         return COMMANDS[name]({ db, accountId, series, moment, newId }, input);
       }),
+    beginEdit: () => () => undefined,
     close: () => database.destroy(),
   };
 }

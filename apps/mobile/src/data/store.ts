@@ -1,6 +1,6 @@
 import type { QueryInput, QueryName, QueryResult, Store } from '@baker/store';
 import { keepPreviousData, QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useLayoutEffect, useState } from 'react';
 import type { Loadable } from '@/components/Loaded';
 import { buzz } from '@/platform/buzz';
 
@@ -29,7 +29,7 @@ export function useRead<Name extends QueryName>(
 }
 
 const PAGE = 20;
-type PagedName = 'documents' | 'owedByAge' | 'takings' | 'clients' | 'recipes' | 'stockLevels';
+type PagedName = { [Name in QueryName]: QueryResult<Name> extends unknown[] ? Name : never }[QueryName];
 
 /** A list that reads only as far as it has been scrolled, and keeps its rows while a new search is read. */
 export function usePagedRead<Name extends PagedName>(
@@ -69,4 +69,10 @@ export function useRun(): Store['run'] {
     running.then(announce, () => undefined);
     return running;
   };
+}
+
+/** For a form: if sync changes the record meanwhile, saving is a conflict that keeps both versions. */
+export function useEditing(id: string): void {
+  const store = useStore();
+  useLayoutEffect(() => store.beginEdit(id), [store, id]);
 }

@@ -1,16 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { dropOverlays } from '@/components/overlays';
 import { SheetLayer } from '@/components/SheetLayer';
-import { SettingsScreen } from '@/features/business';
-import { ClientFormScreen, ClientScreen, ClientsScreen } from '@/features/clients';
-import { CostingScreen, RecipeFormScreen, StockFormScreen } from '@/features/costing';
-import { DocumentFormScreen, DocumentScreen, DocumentsScreen, PreviewScreen } from '@/features/documents';
+import { BUSINESS_SCREENS } from '@/features/business';
+import { CLIENT_SCREENS } from '@/features/clients';
+import { COSTING_SCREENS, CostingScreen } from '@/features/costing';
+import { DOCUMENT_SCREENS, DocumentsScreen } from '@/features/documents';
 import { HomeScreen } from '@/features/home';
+import { INSIGHT_SCREENS } from '@/features/insights';
 import { MoreScreen } from '@/features/more';
-import { OwedScreen, PaymentsScreen } from '@/features/payments';
+import { ORDER_SCREENS } from '@/features/orders';
+import { PAYMENT_SCREENS } from '@/features/payments';
+import { SETTINGS_SCREENS } from '@/features/settings';
+import { SHOPPING_SCREENS } from '@/features/shopping';
+import { STOCK_SCREENS } from '@/features/stock';
+import { SYNC_SCREENS } from '@/features/sync';
 import { NAVIGATION_THEMES, useScheme } from '@/theme';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -18,23 +24,27 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const SCREENS = Object.entries({
+  ...BUSINESS_SCREENS,
+  ...CLIENT_SCREENS,
+  ...COSTING_SCREENS,
+  ...DOCUMENT_SCREENS,
+  ...INSIGHT_SCREENS,
+  ...ORDER_SCREENS,
+  ...PAYMENT_SCREENS,
+  ...SETTINGS_SCREENS,
+  ...SHOPPING_SCREENS,
+  ...STOCK_SCREENS,
+  ...SYNC_SCREENS,
+});
+
 const LINKING: LinkingOptions<Routes> = {
   prefixes: ['homebaker://'],
   config: {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Home: '', Invoices: 'invoices', Costing: 'costing', More: 'more' } },
-      Document: 'documents/:id',
-      DocumentForm: 'documents/:id/edit',
-      Preview: 'documents/:id/preview',
-      Owed: 'owed',
-      Payments: 'payments',
-      Clients: 'clients',
-      Client: 'clients/:id',
-      ClientForm: 'clients/:id/edit',
-      RecipeForm: 'recipes/:id',
-      StockForm: 'stock/:id',
-      Settings: 'settings',
+      ...Object.fromEntries(SCREENS.map(([name, { path }]) => [name, path])),
     },
   },
 };
@@ -43,9 +53,8 @@ const AT_HOME = { routes: [{ name: 'Tabs' }] };
 const OWN_HEADERS = { headerShown: false };
 const PAGE_TITLE = { formatter: () => 'Home Baker' };
 
-/** One record has one screen in the stack: a double tap, or a link back to it, opens no second copy. */
-function byRecord({ params }: { params: { id: string } }): string {
-  return params.id;
+function recordIdOf({ params }: { params?: object }): string | undefined {
+  return (params as { id?: string } | undefined)?.id;
 }
 
 function Tabs(): ReactElement {
@@ -72,17 +81,14 @@ export function Navigator({ followLink }: { followLink: boolean }): ReactElement
       <SheetLayer>
         <Stack.Navigator screenOptions={OWN_HEADERS}>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Document" component={DocumentScreen} getId={byRecord} />
-          <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
-          <Stack.Screen name="Preview" component={PreviewScreen} />
-          <Stack.Screen name="Owed" component={OwedScreen} />
-          <Stack.Screen name="Payments" component={PaymentsScreen} />
-          <Stack.Screen name="Clients" component={ClientsScreen} />
-          <Stack.Screen name="Client" component={ClientScreen} getId={byRecord} />
-          <Stack.Screen name="ClientForm" component={ClientFormScreen} />
-          <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
-          <Stack.Screen name="StockForm" component={StockFormScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
+          {SCREENS.map(([name, { screen, onePerRecord }]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof Routes}
+              component={screen as ComponentType}
+              getId={onePerRecord && recordIdOf}
+            />
+          ))}
         </Stack.Navigator>
       </SheetLayer>
     </NavigationContainer>

@@ -9,6 +9,7 @@ import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, { idle: IconName; chosen: IconName }> = {
   Home: { idle: 'home-outline', chosen: 'home' },
+  Orders: { idle: 'calendar-outline', chosen: 'calendar' },
   Invoices: { idle: 'document-text-outline', chosen: 'document-text' },
   Costing: { idle: 'calculator-outline', chosen: 'calculator' },
   More: { idle: 'grid-outline', chosen: 'grid' },

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { exact } from '../numbers/exact';
 import { designCost } from './cost';
 import { priceRecipe } from './pricing';
-import { isLowStock, stockOnHand } from './stock-level';
+import { isLowStock, stockOnHand } from '../stock/stock-level';
 import { convert } from './units';
 
 const RECIPE = { ingredients: [], overhead: '0', servings: 1, marginPct: '50' };

@@ -24,3 +24,4 @@ export const orderSchema = z.object({
   items: field.rows(orderItemSchema),
   createdAt: field.instant,
 });
+export type Order = z.infer<typeof orderSchema>;

@@ -39,3 +39,4 @@ export const designSchema = z.object({
     }),
   ),
 });
+export type Design = z.infer<typeof designSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { businessSchema } from './business';
 import { clientSchema } from './client';
+import { conflictSchema } from './conflict';
 import { documentSchema } from './document';
 import { entrySchema } from './entry';
 import * as field from './fields';
@@ -19,6 +20,7 @@ export const RECORD_SCHEMAS = {
   recipes: recipeSchema,
   designs: designSchema,
   shoppingLines: shoppingLineSchema,
+  conflicts: conflictSchema,
 } as const;
 export type RecordType = keyof typeof RECORD_SCHEMAS;
 export type RecordOf<Type extends RecordType> = z.infer<(typeof RECORD_SCHEMAS)[Type]>;

@@ -35,3 +35,4 @@ export const shoppingLineSchema = z.object({
   quantity: field.quantity,
   checked: z.boolean(),
 });
+export type ShoppingLine = z.infer<typeof shoppingLineSchema>;

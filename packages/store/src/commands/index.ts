@@ -1,5 +1,12 @@
-export { saveBusiness } from './business';
-export { deleteClient, saveClient } from './clients';
-export { deleteRecipe, deleteStockItem, saveRecipe, saveStockItem } from './costing';
+// Every function named here is a command.
+export * from './business';
+export * from './clients';
+export * from './conflicts';
+export * from './designs';
 export { convertQuote, deleteDocument, saveDocument, stepDocument } from './documents';
-export { cancelDocument, changeLedger, spreadPayment } from './payments';
+export * from './orders';
+export * from './payments';
+export * from './recipes';
+export * from './shopping';
+export * from './stock-items';
+export * from './stock-moves';

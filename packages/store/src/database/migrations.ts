@@ -1,3 +1,8 @@
+import { INSIGHTS } from './version-2/insights';
+import { ORDERS } from './version-2/orders';
+import { STOCK } from './version-2/stock';
+import { SYNC } from './version-2/sync';
+
 /** Migration n takes a file from version n - 1 to n. A released one never changes: add the next. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
@@ -67,4 +72,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ) strict`,
     'create index stockByLowness on stockLevels (low)',
   ],
+  [...SYNC, ...ORDERS, ...STOCK, ...INSIGHTS],
 ];

@@ -75,4 +75,6 @@ export interface Tables {
   documentFigures: DocumentFiguresTable;
   takings: TakingsTable;
   stockLevels: StockLevelsTable;
+  /** The low items that this phone has already announced. */
+  lowStockAlerts: { id: string };
 }

@@ -1,16 +1,17 @@
+// Every function named here is a query.
 export { stockLevel } from '../records/stock-cache';
-export { business, hasDocuments } from './business';
-export { client, clientNames, clients } from './clients';
-export {
-  lowStockCount,
-  pricedRecipe,
-  recipe,
-  recipeNames,
-  recipes,
-  stockItems,
-  stockLevels,
-} from './costing';
-export { dashboard } from './dashboard';
+export * from './business';
+export * from './catalogue';
+export * from './clients';
+export * from './dashboard';
+export * from './designs';
 export { document, documents, openInvoices } from './documents';
-export { owedByAge } from './owed';
-export { lastMethod, takings, takingsTotals } from './takings';
+export * from './insights';
+export * from './orders';
+export * from './owed';
+export * from './recipes';
+export * from './repricing';
+export * from './shopping';
+export * from './stock';
+export * from './sync';
+export * from './takings';

@@ -1,1 +1,2 @@
-export { SettingsScreen, SetupScreen } from './BusinessScreens';
+export { SetupScreen } from './BusinessScreens';
+export { BUSINESS_SCREENS } from './screens';

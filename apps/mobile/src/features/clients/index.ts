@@ -1,3 +1,1 @@
-export { ClientFormScreen } from './ClientFormScreen';
-export { ClientScreen } from './ClientScreen';
-export { ClientsScreen } from './ClientsScreen';
+export { CLIENT_SCREENS } from './screens';

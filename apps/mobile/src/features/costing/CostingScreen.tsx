@@ -4,10 +4,10 @@ import { RoundButton } from '@/components/Button';
 import { Choices } from '@/components/Choices';
 import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
+import { StockList } from '@/features/stock';
 import { type TabRoutes, useGo } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
 import { RecipeList } from './recipes/RecipeList';
-import { StockList } from './stock/StockList';
 
 const LISTS = [
   { value: 'recipes', label: 'Recipes' },

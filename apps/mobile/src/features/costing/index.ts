@@ -1,3 +1,2 @@
 export { CostingScreen } from './CostingScreen';
-export { RecipeFormScreen } from './recipes/RecipeFormScreen';
-export { StockFormScreen } from './stock/StockFormScreen';
+export { COSTING_SCREENS } from './screens';

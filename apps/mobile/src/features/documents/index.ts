@@ -1,5 +1,3 @@
 export { DocumentCard } from './components/DocumentCard';
-export { DocumentScreen } from './DocumentScreen';
 export { DocumentsScreen } from './DocumentsScreen';
-export { DocumentFormScreen } from './editor/DocumentFormScreen';
-export { PreviewScreen } from './PreviewScreen';
+export { DOCUMENT_SCREENS } from './screens';

@@ -51,7 +51,7 @@ export function MoreScreen(): ReactElement {
           icon="storefront-outline"
           label="Business settings"
           detail="Margin, tax, numbers and how to pay"
-          onPress={() => go.navigate('Settings')}
+          onPress={() => go.navigate('Business')}
         />
         <LinkRow
           icon="log-out-outline"

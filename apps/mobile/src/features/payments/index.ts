@@ -1,7 +1,6 @@
 export { BalanceCard } from './components/BalanceCard';
 export { EntriesCard } from './components/EntriesCard';
 export { OwedLine } from './components/OwedLine';
-export { OwedScreen } from './OwedScreen';
-export { PaymentsScreen } from './PaymentsScreen';
 export { openCancel, openPayment, openRefund, openReminder, openSpread } from './sheets/open';
 export { rowRemark, statusLook } from './standing';
+export { PAYMENT_SCREENS } from './screens';

@@ -16,7 +16,7 @@ import { useCreated } from '@/forms/useCreated';
 import { useRemoveRow } from '@/forms/useRemoveRow';
 import { useGo } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
-import { measureChoices } from '../measure-choices';
+import { measureChoices } from '@/forms/measure-choices';
 import { gapText } from './price-view';
 import type { PricingProps } from './PriceCard';
 import type { RecipeForm, TypedRecipe } from './recipe-form';

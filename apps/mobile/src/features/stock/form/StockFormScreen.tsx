@@ -19,7 +19,7 @@ import { MoneyEntry, NumberEntry, TextEntry } from '@/forms/TextEntry';
 import { useLeaveGuard } from '@/forms/useLeaveGuard';
 import { useSubmit } from '@/forms/useSubmit';
 import type { RouteProps } from '@/navigation/routes';
-import { measureChoices } from '../measure-choices';
+import { measureChoices } from '@/forms/measure-choices';
 import { stockForm, type TypedStockItem, typedStockItem, fieldsAfterUnitChange } from './stock-form';
 
 const KINDS = [

@@ -1,6 +1,6 @@
 import { exact, fixedText } from '../numbers/exact';
 import type { StockItem, StockMove } from '../records/stock';
-import { convert, type StockUnit } from './units';
+import { convert, type StockUnit } from '../costing/units';
 
 /** The latest count plus the adjustments after it. Undefined for an item that has never been counted. */
 export function stockOnHand(moves: readonly StockMove[]): string | undefined {

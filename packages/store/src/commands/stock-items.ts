@@ -1,4 +1,4 @@
-import { exact, type Recipe, type StockItem, stockOnHand } from '@baker/domain';
+import { exact, type StockItem, stockOnHand } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { readByName, readChildren, readRecord } from '../records/read';
 import { refreshStockLevel } from '../records/stock-cache';
@@ -49,18 +49,4 @@ export async function deleteStockItem(context: CommandContext, id: string): Prom
   await writeTombstone(context, 'stockItems', id);
   await refreshStockLevel(context, id);
   return { usedIn };
-}
-
-export async function saveRecipe(context: CommandContext, recipe: Recipe): Promise<void> {
-  const ingredients = [];
-  for (const row of recipe.ingredients) {
-    // Each row names its unit, so that 500 g stays 500 g if the item is later kept in kilograms.
-    const unit = row.unit ?? (await readRecord(context, 'stockItems', row.stockItemId))?.unit;
-    ingredients.push({ ...row, unit });
-  }
-  await writeRecord(context, 'recipes', { ...recipe, ingredients });
-}
-
-export function deleteRecipe(context: CommandContext, id: string): Promise<void> {
-  return writeTombstone(context, 'recipes', id);
 }

@@ -1,5 +1,4 @@
-import { priceFromStock, type Recipe, type RecipePricing, type StockItem } from '@baker/domain';
-import { sql } from 'kysely';
+import { priceFromStock, type Recipe, type RecipePricing } from '@baker/domain';
 import type { QueryContext } from '../context';
 import {
   readByName,
@@ -9,38 +8,6 @@ import {
   type NameSearch,
   readRecords,
 } from '../records/read';
-import type { StockLevel } from '../records/stock-cache';
-
-export function stockItems(context: QueryContext): Promise<StockItem[]> {
-  return readByName(context, 'stockItems');
-}
-
-export type StockFilter = StockItem['kind'] | 'low';
-
-export async function stockLevels(
-  context: QueryContext,
-  { only, ...wanted }: NameSearch & { only?: StockFilter } = {},
-): Promise<StockLevel[]> {
-  let query = byName(context, 'stockItems', wanted)
-    .leftJoin('stockLevels', 'stockLevels.id', 'records.id')
-    .select(['body', 'onHand', 'low']);
-  if (only)
-    query = only === 'low' ? query.where('low', '=', 1) : query.where(sql`body ->> 'kind'`, '=', only);
-  return (await query.execute()).map(({ body, onHand, low }) => ({
-    item: JSON.parse(body) as StockItem,
-    onHand: onHand ?? undefined,
-    low: low === 1,
-  }));
-}
-
-export async function lowStockCount({ db }: QueryContext): Promise<number> {
-  const { count } = await db
-    .selectFrom('stockLevels')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('low', '=', 1)
-    .executeTakeFirstOrThrow();
-  return count;
-}
 
 export interface PricedRecipe {
   recipe: Recipe;

@@ -1,0 +1,1 @@
+export { INSIGHT_SCREENS } from './screens';

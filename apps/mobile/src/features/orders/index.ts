@@ -1,0 +1,1 @@
+export { ORDER_SCREENS } from './screens';

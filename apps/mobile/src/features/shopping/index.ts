@@ -1,0 +1,1 @@
+export { SHOPPING_SCREENS } from './screens';

@@ -1,0 +1,2 @@
+export { StockList } from './StockList';
+export { STOCK_SCREENS } from './screens';

@@ -1,0 +1,3 @@
+export * from './cost';
+export * from './pricing';
+export * from './units';

@@ -1,0 +1,1 @@
+export const COSTING_REFUSALS = {} as const;

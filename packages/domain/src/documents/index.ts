@@ -1,0 +1,4 @@
+export * from './ageing';
+export * from './lifecycle';
+export * from './statement';
+export * from './totals';

@@ -1,0 +1,1 @@
+export const REPRICING_REFUSALS = {} as const;
