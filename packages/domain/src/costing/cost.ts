@@ -33,14 +33,14 @@ export interface DesignInputs extends Labour {
 }
 
 /** What has to be filled in before a cost can be known. It is never counted as 0. */
-export type Gap = MissingWeight | 'packPrice' | 'item' | 'hourlyRate';
+export type Gap = MissingWeight | 'packPrice' | 'item' | 'recipe' | 'hourlyRate';
 export type Cost = Exact | Gap;
 
 export function isGap(cost: Cost): cost is Gap {
   return typeof cost === 'string';
 }
 
-function sumCosts(costs: readonly Cost[]): Cost {
+export function sumCosts(costs: readonly Cost[]): Cost {
   return costs.find(isGap) ?? sumExact(costs.flatMap((cost) => (isGap(cost) ? [] : [cost])));
 }
 
@@ -61,9 +61,12 @@ export function recipeCost(recipe: RecipeInputs): Cost {
 }
 
 /** The base recipe adds its cost, never its margin. */
+export function baseCost({ base, baseServings }: Pick<DesignInputs, 'base' | 'baseServings'>): Cost {
+  if (!base) return exact(0);
+  const batch = recipeCost(base);
+  return isGap(batch) ? batch : batch.div(base.servings).mul(baseServings ?? base.servings);
+}
+
 export function designCost(design: DesignInputs): Cost {
-  const { base, baseServings = 0 } = design;
-  const batch = base ? recipeCost(base) : exact(0);
-  const baseCost = isGap(batch) ? batch : batch.div(base?.servings ?? 1).mul(baseServings);
-  return sumCosts([...design.components.map(rowCost), baseCost, labourCost(design)]);
+  return sumCosts([...design.components.map(rowCost), baseCost(design), labourCost(design)]);
 }

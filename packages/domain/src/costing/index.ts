@@ -1,3 +1,4 @@
 export * from './cost';
+export * from './from-stock';
 export * from './pricing';
 export * from './units';

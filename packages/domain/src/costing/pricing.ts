@@ -1,9 +1,14 @@
 import { type Exact, exact, fixedText, percentOf } from '../numbers/exact';
 import { exactMoney, MAX_MONEY, type Money, roundMoney } from '../numbers/money';
-import type { Business } from '../records/business';
-import type { Recipe } from '../records/recipe';
-import type { StockItem } from '../records/stock';
-import { type Gap, isGap, recipeCost, type RecipeInputs } from './cost';
+import {
+  type Cost,
+  designCost,
+  type DesignInputs,
+  type Gap,
+  isGap,
+  recipeCost,
+  type RecipeInputs,
+} from './cost';
 
 export interface PriceChoice {
   marginPct: string;
@@ -54,26 +59,47 @@ export function priceOf(exactCost: Exact, { marginPct, ownPrice }: PriceChoice, 
 
 export type RecipePricing = RecipePrice | Gap | 'tooLarge';
 
-export function priceRecipe(recipe: RecipeInputs & PriceChoice, currency: string): RecipePricing {
-  const cost = recipeCost(recipe);
+/** A design has figures for a serving only when it has a base recipe. */
+export type DesignPrice = Price & Partial<RecipePrice>;
+export type DesignPricing = DesignPrice | Gap | 'tooLarge';
+
+export function priceBatch(
+  cost: Cost,
+  choice: PriceChoice,
+  servings: number,
+  currency: string,
+): RecipePricing;
+export function priceBatch(
+  cost: Cost,
+  choice: PriceChoice,
+  servings: number | undefined,
+  currency: string,
+): DesignPricing;
+export function priceBatch(
+  cost: Cost,
+  choice: PriceChoice,
+  servings: number | undefined,
+  currency: string,
+): DesignPricing {
   if (isGap(cost)) return cost;
-  const sell = withMargin(cost, recipe.marginPct);
+  const sell = withMargin(cost, choice.marginPct);
   if (sell.gt(exactMoney(MAX_MONEY))) return 'tooLarge';
-  const perServing = (batch: Exact): Money => roundMoney(batch.div(recipe.servings), currency);
+  const price = priceOf(cost, choice, currency);
+  if (servings === undefined) return price;
+  const perServing = (batch: Exact): Money => roundMoney(batch.div(servings), currency);
   return {
-    ...priceOf(cost, recipe, currency),
+    ...price,
     costPerServing: perServing(cost),
     sellPerServing: perServing(sell),
-    chargedPerServing: perServing(recipe.ownPrice === undefined ? sell : exact(recipe.ownPrice)),
+    chargedPerServing: perServing(choice.ownPrice === undefined ? sell : exact(choice.ownPrice)),
   };
 }
 
-/** Prices a recipe from today's stock prices and the business's hourly rate. */
-export function priceFromStock(
-  recipe: Omit<Recipe, 'id' | 'name'>,
-  stock: ReadonlyMap<string, StockItem>,
-  { currency, hourlyRate }: Pick<Business, 'currency' | 'hourlyRate'>,
-): RecipePricing {
-  const ingredients = recipe.ingredients.map((row) => ({ ...row, item: stock.get(row.stockItemId) }));
-  return priceRecipe({ ...recipe, ingredients, hourlyRate }, currency);
+export function priceRecipe(recipe: RecipeInputs & PriceChoice, currency: string): RecipePricing {
+  return priceBatch(recipeCost(recipe), recipe, recipe.servings, currency);
+}
+
+export function priceDesign(design: DesignInputs & PriceChoice, currency: string): DesignPricing {
+  const servings = design.base && (design.baseServings ?? design.base.servings);
+  return priceBatch(designCost(design), design, servings, currency);
 }

@@ -14,7 +14,10 @@ const priced = {
   name: field.name,
   labourMinutes: field.quantity.optional(),
   marginPct: field.marginPct,
+  /** Always for the whole batch or design. */
   ownPrice: field.money.optional(),
+  /** Set when the own price was typed for one serving, so that it is shown that way again. */
+  ownPricePer: z.literal('serving').optional(),
 };
 
 export const recipeSchema = z.object({
@@ -25,6 +28,9 @@ export const recipeSchema = z.object({
 });
 export type Recipe = z.infer<typeof recipeSchema>;
 
+export const COMPONENT_CATEGORIES = ['decor', 'topper', 'icing', 'board', 'box', 'other'] as const;
+export type ComponentCategory = (typeof COMPONENT_CATEGORIES)[number];
+
 export const designSchema = z.object({
   ...priced,
   baseRecipeId: field.id.optional(),
@@ -32,7 +38,7 @@ export const designSchema = z.object({
   components: field.rows(
     z.object({
       ...row,
-      category: z.enum(['decor', 'topper', 'icing', 'board', 'box', 'other']),
+      category: z.enum(COMPONENT_CATEGORIES),
       stockItemId: field.id.optional(),
       label: field.name,
       unitCost: field.price.optional(),

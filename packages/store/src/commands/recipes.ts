@@ -1,18 +1,18 @@
 import type { Recipe } from '@baker/domain';
 import type { CommandContext } from '../context';
-import { readRecord } from '../records/read';
+import { withUnits } from '../costing/row-units';
+import { designsOn } from '../costing/uses';
 import { writeRecord, writeTombstone } from '../records/write';
 
+/** Saving brings back a recipe that another phone deleted while it was being edited. */
 export async function saveRecipe(context: CommandContext, recipe: Recipe): Promise<void> {
-  const ingredients = [];
-  for (const row of recipe.ingredients) {
-    // Each row names its unit, so that 500 g stays 500 g if the item is later kept in kilograms.
-    const unit = row.unit ?? (await readRecord(context, 'stockItems', row.stockItemId))?.unit;
-    ingredients.push({ ...row, unit });
-  }
-  await writeRecord(context, 'recipes', { ...recipe, ingredients });
+  const ingredients = await withUnits(context, recipe.ingredients);
+  await writeRecord(context, 'recipes', { ...recipe, ingredients, deletedAt: undefined });
 }
 
-export function deleteRecipe(context: CommandContext, id: string): Promise<void> {
-  return writeTombstone(context, 'recipes', id);
+/** Deletes the recipe unless designs are built on it, and names those that are. */
+export async function deleteRecipe(context: CommandContext, id: string): Promise<{ usedIn: string[] }> {
+  const usedIn = (await designsOn(context, [id])).map((design) => design.name);
+  if (usedIn.length === 0) await writeTombstone(context, 'recipes', id);
+  return { usedIn };
 }

@@ -1,33 +1,18 @@
-import { priceFromStock, type Recipe, type RecipePricing } from '@baker/domain';
+import type { Recipe } from '@baker/domain';
 import type { QueryContext } from '../context';
-import {
-  readByName,
-  readRecord,
-  requireBusiness,
-  byName,
-  type NameSearch,
-  readRecords,
-} from '../records/read';
+import { type PricedRecipe, priceRecipes } from '../costing/price-book';
+import { pricedList, type PriceSearch } from '../costing/priced-list';
+import { byName, readRecord, readRecords } from '../records/read';
 
-export interface PricedRecipe {
-  recipe: Recipe;
-  pricing: RecipePricing;
-}
+export type { PricedRecipe };
+export type { PriceFilter } from '../costing/priced-list';
 
-async function priced(context: QueryContext, found: readonly Recipe[]): Promise<PricedRecipe[]> {
-  const business = await requireBusiness(context);
-  const usedIds = new Set(found.flatMap(({ ingredients }) => ingredients.map((row) => row.stockItemId)));
-  const used = await readRecords(context, 'stockItems', [...usedIds]);
-  const stock = new Map(used.filter((item) => item.deletedAt === undefined).map((item) => [item.id, item]));
-  return found.map((recipe) => ({ recipe, pricing: priceFromStock(recipe, stock, business) }));
-}
-
-export async function recipes(context: QueryContext, wanted?: NameSearch): Promise<PricedRecipe[]> {
-  return priced(context, await readByName(context, 'recipes', wanted));
+export function recipes(context: QueryContext, wanted: PriceSearch = {}): Promise<PricedRecipe[]> {
+  return pricedList(context, 'recipes', wanted, priceRecipes);
 }
 
 export async function pricedRecipe(context: QueryContext, id: string): Promise<PricedRecipe | null> {
-  return (await priced(context, await readRecords(context, 'recipes', [id])))[0] ?? null;
+  return (await priceRecipes(context, await readRecords(context, 'recipes', [id])))[0] ?? null;
 }
 
 export function recipeNames(context: QueryContext): Promise<{ id: string; name: string }[]> {

@@ -16,6 +16,7 @@ const GAP_WORDS: Record<Gap, string> = {
   gramsPerCup: 'needs its grams per US cup',
   gramsEach: 'needs its grams each',
   item: 'is no longer in stock',
+  recipe: 'has been deleted',
   hourlyRate: 'needs an hourly rate, in Business settings',
 };
 
