@@ -19,3 +19,7 @@ export function spreadShareId(spreadId: string, invoiceId: string): string {
 export function conflictIdFor(losingWriteId: string): string {
   return v5(`conflict:${losingWriteId}`, NAMESPACE);
 }
+
+export function shoppingLineIdFor(stockItemId: string, round: number): string {
+  return v5(`shopping:${stockItemId}:${round}`, NAMESPACE);
+}

@@ -31,7 +31,7 @@ function refuse(message: string): TypedNumber {
   return { ok: false, message };
 }
 
-function westernDigit(digit: string): string {
+export function westernDigit(digit: string): string {
   const code = digit.charCodeAt(0);
   const zero = OTHER_ZEROS.find((first) => code >= first && code <= first + 9);
   return zero === undefined ? digit : String(code - zero);

@@ -18,12 +18,19 @@ export const stockItemSchema = z.object({
 });
 export type StockItem = z.infer<typeof stockItemSchema>;
 
+/** How many times an item had been marked bought before. */
+const round = z.int().min(0);
+
 /** A count sets what is on hand and an adjustment moves it, so changes from two phones both count. */
 export const stockMoveSchema = z.object({
   ...field.identity,
   stockItemId: field.id,
   kind: z.enum(['count', 'adjustment']),
   quantity: field.signedQuantity,
+  /** Without one, the move is in whatever unit its item has. */
+  unit: z.enum(MEASURES).optional(),
+  /** Set by Mark bought. Two phones that buy the same line name the same round, which counts once. */
+  round: round.optional(),
   createdAt: field.instant,
 });
 export type StockMove = z.infer<typeof stockMoveSchema>;
@@ -33,6 +40,8 @@ export const shoppingLineSchema = z.object({
   stockItemId: field.id.optional(),
   label: field.name,
   quantity: field.quantity,
+  unit: z.enum(MEASURES).optional(),
+  round: round.optional(),
   checked: z.boolean(),
 });
 export type ShoppingLine = z.infer<typeof shoppingLineSchema>;

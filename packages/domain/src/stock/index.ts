@@ -1,1 +1,3 @@
+export * from './barcode';
+export * from './shopping';
 export * from './stock-level';

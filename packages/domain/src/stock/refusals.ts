@@ -1,1 +1,4 @@
-export const STOCK_REFUSALS = {} as const;
+export const STOCK_REFUSALS = {
+  'stock-item-deleted': () => 'That stock item has been deleted.',
+  'stock-unit-unknown': () => 'This item is no longer measured that way. Choose another unit.',
+} as const;

@@ -1,4 +1,4 @@
-import type { StockItem } from '@baker/domain';
+import { plainBarcode, type StockItem } from '@baker/domain';
 import { sql } from 'kysely';
 import type { QueryContext } from '../context';
 import { byName, type NameSearch, readByName } from '../records/read';
@@ -33,4 +33,24 @@ export async function lowStockCount({ db }: QueryContext): Promise<number> {
     .where('low', '=', 1)
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** The item with this barcode, however the scanner or the baker wrote it. */
+export async function stockItemByBarcode(context: QueryContext, code: string): Promise<StockItem | null> {
+  const row = await byName(context, 'stockItems')
+    .select('body')
+    .where(sql`body ->> 'barcode'`, '=', plainBarcode(code))
+    .executeTakeFirst();
+  return row ? (JSON.parse(row.body) as StockItem) : null;
+}
+
+/** The low items that have been counted. One that has not may only be waiting for its count to sync. */
+export async function runningLow({ db }: QueryContext): Promise<string[]> {
+  const rows = await db
+    .selectFrom('stockLevels')
+    .select('id')
+    .where('low', '=', 1)
+    .where('onHand', 'is not', null)
+    .execute();
+  return rows.map(({ id }) => id).sort();
 }

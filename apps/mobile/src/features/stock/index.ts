@@ -1,2 +1,3 @@
 export { StockList } from './StockList';
 export { STOCK_SCREENS } from './screens';
+export { useLowStockAlerts } from './useLowStockAlerts';
