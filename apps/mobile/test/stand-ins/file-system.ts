@@ -3,9 +3,46 @@ import { Buffer } from 'node:buffer';
 export const disk = new Map();
 export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
 
+const joined = (parts) => parts.map((part) => part.uri ?? part).join('/');
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = joined(parts);
+  }
+
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error('The folder already exists');
+    disk.set(this.uri, 'folder');
+  }
+
+  get exists() {
+    return disk.has(this.uri);
+  }
+
+  delete() {
+    if (!disk.delete(this.uri)) throw new Error('The folder does not exist');
+    for (const uri of disk.keys()) if (uri.startsWith(`${this.uri}/`)) disk.delete(uri);
+  }
+}
+
 export class File {
   constructor(...parts) {
-    this.uri = parts.join('/');
+    this.uri = joined(parts);
+  }
+
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+
+  async bytes() {
+    return disk.get(this.uri);
+  }
+
+  async move({ uri }, { overwrite } = {}) {
+    if (disk.has(uri) && !overwrite) throw new Error('The file already exists');
+    disk.set(uri, disk.get(this.uri));
+    disk.delete(this.uri);
+    this.uri = uri;
   }
 
   create({ overwrite } = {}) {
@@ -18,7 +55,7 @@ export class File {
   }
 
   write(content, { encoding = 'utf8' } = {}) {
-    disk.set(this.uri, Buffer.from(content, encoding).toString());
+    disk.set(this.uri, typeof content === 'string' ? Buffer.from(content, encoding).toString() : content);
   }
 
   textSync() {

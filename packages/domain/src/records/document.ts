@@ -8,7 +8,7 @@ export const lineItemSchema = z.object({
   quantity: field.positiveQuantity,
   unitPrice: field.money,
   /** What one cost to make when the line was added. */
-  unitCost: field.money.optional(),
+  unitCost: field.price.optional(),
   photoKey: field.id.optional(),
   productKey: field.shortText.max(field.LIMITS.name).optional(),
 });

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { exact } from '../numbers/exact';
 
-/** Forms and records share these, and together they keep a record under the 256 KB that sync accepts. */
+/** Forms and records share these, and together they keep a record of words under the 256 KB that sync accepts. */
 export const LIMITS = {
   name: 120,
   shortText: 500,
   longText: 4000,
-  rows: 80,
+  rows: 100,
   marginPct: 500,
   termsDays: 365,
   servings: 100_000,

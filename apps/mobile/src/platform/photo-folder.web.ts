@@ -1,0 +1,32 @@
+import { createStore, delMany, get, keys, set, type UseStore } from 'idb-keyval';
+import { announcePhoto, type PhotoShelf } from './photo-shelf';
+
+const photos: UseStore = createStore('photos', 'photos');
+// An address holds its photo for as long as the page lives, so each photo gets only one.
+const addresses = new Map<string, string>();
+
+export function photoFolder(accountId: string): PhotoShelf {
+  const pathOf = (key: string): string => `${accountId}/${key}`;
+  const read = (key: string): Promise<Blob | undefined> => get<Blob>(pathOf(key), photos);
+  return {
+    read,
+    uriOf: async (key) => {
+      const blob = await read(key);
+      if (!blob) return undefined;
+      if (!addresses.has(pathOf(key))) addresses.set(pathOf(key), URL.createObjectURL(blob));
+      return addresses.get(pathOf(key));
+    },
+    write: async (key, bytes) => {
+      await set(pathOf(key), new Blob([bytes]), photos);
+      announcePhoto(key);
+    },
+  };
+}
+
+export async function deletePhotoFolder(accountId: string): Promise<void> {
+  const paths = await keys<string>(photos);
+  await delMany(
+    paths.filter((path) => path.startsWith(`${accountId}/`)),
+    photos,
+  );
+}
