@@ -35,6 +35,7 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' }],
+  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-print', () => ({

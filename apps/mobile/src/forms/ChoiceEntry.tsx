@@ -69,3 +69,13 @@ export function DayEntry(props: Props<Day>): ReactElement {
     </Labelled>
   );
 }
+
+/** A time of day, as HH:mm. */
+export function TimeEntry(props: Props<string>): ReactElement {
+  const { frame, control } = useChoice(props);
+  return (
+    <Labelled {...frame}>
+      <DayInput {...control} mode="time" show={useFormat().time} />
+    </Labelled>
+  );
+}

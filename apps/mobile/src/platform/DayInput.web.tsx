@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { font, radius, size, space, typeScale, usePalette, useScheme } from '@/theme';
 import type { DayInputProps } from './DayInput';
 
-export function DayInput({ label, value, invalid, onChange }: DayInputProps): ReactElement {
+export function DayInput({ mode = 'date', label, value, invalid, onChange }: DayInputProps): ReactElement {
   const palette = usePalette();
   const colorScheme = useScheme();
   return (
     <input
-      type="date"
+      type={mode}
       aria-label={label}
       aria-invalid={invalid}
       value={value}

@@ -23,6 +23,12 @@ export interface Formatter {
   dayAndMonth: (day: Day) => string;
   /** "Wednesday, January 6" */
   weekday: (day: Day) => string;
+  /** "Wed" */
+  shortWeekday: (day: Day) => string;
+  /** "January 2027" */
+  month: (day: Day) => string;
+  /** A time on the clock, given as HH:mm: "2:30 PM". */
+  time: (time: string) => string;
 }
 
 function dayWriter(locale: string, options: Intl.DateTimeFormatOptions): (day: Day) => string {
@@ -42,6 +48,7 @@ export function createFormatter(locale: string, currency: string, keypadMark?: s
     });
   const amounts = currencyWriter(decimals, decimals);
   const finePrices = currencyWriter(decimals, 4);
+  const times = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
   const decimalMark = (keypadMark ?? new Intl.NumberFormat(locale).format(1.5)).includes(',') ? ',' : '.';
   const number = (text: string): string =>
     text.includes('/') ? exact(text).toFraction(true) : text.replace('.', decimalMark);
@@ -62,5 +69,9 @@ export function createFormatter(locale: string, currency: string, keypadMark?: s
     day: dayWriter(locale, { day: 'numeric', month: 'short', year: 'numeric' }),
     dayAndMonth: dayWriter(locale, { day: 'numeric', month: 'short' }),
     weekday: dayWriter(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
+    shortWeekday: dayWriter(locale, { weekday: 'short' }),
+    // The calendar's grid is a Gregorian month, whichever calendar the locale prefers.
+    month: dayWriter(locale, { month: 'long', year: 'numeric', calendar: 'gregory' }),
+    time: (time) => times.format(new Date(`2000-01-01T${time}:00Z`)),
   };
 }

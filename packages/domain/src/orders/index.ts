@@ -1,1 +1,3 @@
-export {};
+export * from './billing';
+export * from './schedule';
+export * from './stages';

@@ -1,13 +1,17 @@
 import { z } from 'zod';
 import * as field from './fields';
 
-const orderItemSchema = z.object({
+export const orderItemSchema = z.object({
   id: field.id,
   recipeId: field.id.optional(),
   designId: field.id.optional(),
   label: field.name,
   quantity: field.positiveQuantity,
+  /** What one sold for, and what it cost to make, when the item was added. */
+  unitPrice: field.money.optional(),
+  unitCost: field.money.optional(),
 });
+export type OrderItem = z.infer<typeof orderItemSchema>;
 
 export const orderSchema = z.object({
   ...field.identity,
@@ -25,3 +29,4 @@ export const orderSchema = z.object({
   createdAt: field.instant,
 });
 export type Order = z.infer<typeof orderSchema>;
+export type Stage = Order['stage'];

@@ -1,1 +1,127 @@
-export {};
+import {
+  billFor,
+  type Day,
+  dayOf,
+  type DayRange,
+  type Money,
+  OPEN_STAGES,
+  type Order,
+  type OrderBill,
+  type Stage,
+} from '@baker/domain';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { QueryContext } from '../context';
+import type { Tables } from '../database/tables';
+import { CLIENT_ID, documentIdsOf, DUE, dueIn, IS_ORDER, STAGE } from '../orders/sql';
+import { readRecord, requireBusiness } from '../records/read';
+import { contains } from '../records/search-key';
+import { type DocumentRow, documentRows } from './documents';
+import { sumOf, UNKNOWN_CLIENT } from './sql';
+
+export interface OrderRow {
+  order: Order;
+  clientName: string;
+  /** On all its quotes and invoices. A converted quote's deposit is on the invoice only. */
+  paid: Money;
+  /** The balances of its issued invoices. Null while it has none. */
+  owed: Money | null;
+}
+
+export interface OrderSearch {
+  clientId?: string;
+  stage?: Stage;
+  /** Only those due on these days, earliest first, without the cancelled. */
+  due?: DayRange;
+  /** Only those not yet delivered or cancelled. */
+  open?: boolean;
+  /** Part of a title or of a client's name. */
+  search?: string;
+  limit: number;
+}
+
+type OrderQuery = SelectQueryBuilder<Tables, 'records', object>;
+
+function ofItsDocuments<Value>(sum: RawBuilder<Value>, only = sql`true`): RawBuilder<Value> {
+  return sql`(select ${sum} from documentFigures where id in ${documentIdsOf(sql`+records.id`)} and ${only})`;
+}
+
+async function readRows(query: OrderQuery): Promise<OrderRow[]> {
+  const rows = await query
+    .select([
+      'body',
+      sql<string | null>`(select name from records as client
+        where client.type = 'clients' and client.id = records.body ->> 'clientId')`.as('clientName'),
+      ofItsDocuments(sumOf('paid')).as('paid'),
+      ofItsDocuments(sql<Money | null>`sum(owed)`, sql`status in ('unpaid', 'partial', 'paid')`).as('owed'),
+    ])
+    .execute();
+  return rows.map(({ body, clientName, ...sums }) => ({
+    order: JSON.parse(body) as Order,
+    clientName: clientName ?? UNKNOWN_CLIENT,
+    ...sums,
+  }));
+}
+
+function matching({ db }: QueryContext, { clientId, stage, due, open, search }: OrderSearch): OrderQuery {
+  let query = db.selectFrom('records').where(IS_ORDER);
+  if (clientId) query = query.where(CLIENT_ID, '=', clientId);
+  if (stage) query = query.where(STAGE, '=', stage);
+  if (due) query = query.where(dueIn(due));
+  if (open) query = query.where(STAGE, 'in', OPEN_STAGES);
+  if (search) {
+    const named = db
+      .selectFrom('records')
+      .select('id')
+      .where('type', '=', 'clients')
+      .where('nameKey', 'is not', null)
+      .where(contains('nameKey', search));
+    query = query.where((row) => row.or([row(CLIENT_ID, 'in', named), contains('nameKey', search)]));
+  }
+  return query;
+}
+
+/** Work still to do comes first, soonest first. Then come the delivered and cancelled, latest first. */
+export async function orders(context: QueryContext, wanted: OrderSearch): Promise<OrderRow[]> {
+  const { due, limit } = wanted;
+  const found = matching(context, wanted);
+  if (due) return readRows(found.orderBy(DUE).limit(limit));
+  const toDo = await readRows(found.where(STAGE, 'in', OPEN_STAGES).orderBy(DUE).limit(limit));
+  if (toDo.length === limit) return toDo;
+  const finished = found.where(STAGE, 'not in', OPEN_STAGES).orderBy(DUE, 'desc');
+  return [...toDo, ...(await readRows(finished.limit(limit - toDo.length)))];
+}
+
+export interface OrderDetail extends OrderRow {
+  /** Its quotes and invoices, oldest first. */
+  documents: DocumentRow[];
+}
+
+export async function order(context: QueryContext, id: string): Promise<OrderDetail | null> {
+  const [row] = await readRows(context.db.selectFrom('records').where(IS_ORDER).where('id', '=', id));
+  if (!row) return null;
+  const documents = documentRows(context).where('id', 'in', documentIdsOf(id)).orderBy('createdAt');
+  return { ...row, documents: await documents.execute() };
+}
+
+/** How many orders are due on each day that has any. */
+export async function orderCounts({ db }: QueryContext, days: DayRange): Promise<Record<Day, number>> {
+  const rows = await db
+    .selectFrom('records')
+    .select(DUE.as('due'))
+    .where(IS_ORDER)
+    .where(dueIn(days))
+    .execute();
+  const counts: Record<Day, number> = {};
+  for (const { due } of rows) {
+    const day = dayOf(new Date(due * 1000));
+    counts[day] = (counts[day] ?? 0) + 1;
+  }
+  return counts;
+}
+
+/** Null when there is no such order. */
+export async function draftFromOrder(context: QueryContext, orderId?: string): Promise<OrderBill | null> {
+  const found = orderId === undefined ? undefined : await readRecord(context, 'orders', orderId);
+  if (!found || found.deletedAt !== undefined) return null;
+  return billFor(found, (await requireBusiness(context)).currency);
+}

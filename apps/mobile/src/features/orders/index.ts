@@ -1,1 +1,2 @@
+export { OrderCard, OrderLine } from './components/OrderCard';
 export { ORDER_SCREENS } from './screens';

@@ -1,0 +1,80 @@
+import type { Day } from '../day';
+import { exact } from '../numbers/exact';
+import { exactMoney, type Money, moneyText, roundMoney, sumMoney } from '../numbers/money';
+import type { DocumentKind, DocumentStatus, LineItem } from '../records/document';
+import { LIMITS } from '../records/fields';
+import type { Order, OrderItem } from '../records/order';
+import { dayAndTimeOf } from './schedule';
+
+type PricedItem = Pick<OrderItem, 'quantity' | 'unitPrice'>;
+
+export function orderTitle({ title, items }: Pick<Order, 'title' | 'items'>): string {
+  return title || (items[0]?.label ?? 'Order');
+}
+
+export function itemAmount({ quantity, unitPrice = '0' }: PricedItem, currency: string): Money {
+  return roundMoney(exact(quantity).mul(unitPrice), currency);
+}
+
+/** The price that an order's items suggest. */
+export function itemsTotal(items: readonly PricedItem[], currency: string): Money {
+  return sumMoney(items.map((item) => itemAmount(item, currency)));
+}
+
+/** What a new quote or invoice takes from an order. The lines less the discount come to the order's price. */
+export interface OrderBill {
+  clientId: string;
+  dueDay: Day;
+  lines: LineItem[];
+  /** An amount, which is "0.00" unless the price is below what the items come to. */
+  discount: string;
+}
+
+function lineOf({ id, label, quantity, unitPrice = '0', unitCost, recipeId, designId }: OrderItem): LineItem {
+  return { id, description: label, quantity, unitPrice, unitCost, productKey: designId ?? recipeId };
+}
+
+function chargesFor(order: Order, currency: string): { lines: LineItem[]; discount?: Money } {
+  const price = roundMoney(exact(order.price), currency);
+  const lines = order.items.map(lineOf);
+  const rest = price - itemsTotal(lines, currency);
+  const lump = (description: string, amount: Money): LineItem => ({
+    id: order.id,
+    description,
+    quantity: '1',
+    unitPrice: moneyText(amount),
+  });
+
+  const [only, ...others] = lines;
+  if (!only || (rest > 0 && lines.length === LIMITS.rows)) return { lines: [lump(orderTitle(order), price)] };
+  if (rest === 0) return { lines };
+  if (others.length === 0) {
+    // A lone item simply sells at the agreed price, where that divides evenly and fits a price field.
+    const each = roundMoney(exactMoney(price).div(only.quantity), currency);
+    const repriced = { ...only, unitPrice: moneyText(each) };
+    if (each <= price && itemAmount(repriced, currency) === price) return { lines: [repriced] };
+  }
+  if (rest < 0) return { lines, discount: -rest };
+  return { lines: [...lines, lump(rest === price ? orderTitle(order) : 'Extras', rest)] };
+}
+
+export function billFor(order: Order, currency: string): OrderBill {
+  const { lines, discount = 0 } = chargesFor(order, currency);
+  return {
+    clientId: order.clientId,
+    dueDay: dayAndTimeOf(order.dueAt).day,
+    lines,
+    discount: moneyText(discount),
+  };
+}
+
+/** The invoice that bills an order, or else the quote on offer for it. An accepted quote comes before others. */
+export function standingDocument<Paper extends { kind: DocumentKind; status: DocumentStatus }>(
+  documents: readonly Paper[],
+): Paper | undefined {
+  return (
+    documents.find(({ kind, status }) => kind === 'invoice' && status !== 'void') ??
+    documents.find(({ status }) => status === 'accepted') ??
+    documents.find(({ status }) => status === 'draft' || status === 'sent')
+  );
+}

@@ -1,0 +1,47 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
+import { type Day, dayOf, type DayRange, daysBetween, noonOf, periodAround, plusDays } from '../day';
+
+const ACTIVE_DAYS = 90;
+const UPCOMING_DAYS = 7;
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
+
+/** An instant as the phone's calendar and clock show it. `time` is HH:mm. */
+export interface DayAndTime {
+  day: Day;
+  time: string;
+}
+
+export function dayAndTimeOf(instant: string | Date): DayAndTime {
+  const date = new Date(instant);
+  return { day: dayOf(date), time: lightFormat(date, 'HH:mm') };
+}
+
+export function instantAt({ day, time }: DayAndTime): string {
+  return parseISO(`${day}T${time}`).toISOString();
+}
+
+/** When a day begins on this phone, in Unix seconds. Days are not all 24 hours long. */
+export function firstSecondOf(day: Day): number {
+  return getUnixTime(startOfDay(noonOf(day)));
+}
+
+/** A client is active with an order due on this day or later. */
+export function activeSince(today: Day): Day {
+  return plusDays(today, -ACTIVE_DAYS);
+}
+
+export function upcomingDays(today: Day): DayRange {
+  return { from: plusDays(today, 1), to: plusDays(today, UPCOMING_DAYS) };
+}
+
+/** The whole weeks that cover a day's month. `weekStartsOn` is 0 for Sunday. */
+export function weeksOfMonth(day: Day, weekStartsOn: number): Day[][] {
+  const { from, to } = periodAround(day, 'month');
+  const first = plusDays(from, -((noonOf(from).getDay() - weekStartsOn + WEEK.length) % WEEK.length));
+  return Array.from({ length: Math.floor(daysBetween(first, to) / WEEK.length) + 1 }, (_week, row) =>
+    WEEK.map((column) => plusDays(first, row * WEEK.length + column)),
+  );
+}
