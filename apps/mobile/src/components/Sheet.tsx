@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/theme';
 import { RoundButton } from './Button';
 import { FormScroll } from './FormScroll';
@@ -16,11 +16,14 @@ interface Props {
   changed?: boolean;
   /** Stays in sight under the scrolling content, above the keyboard. */
   foot?: ReactNode;
+  /** For content that scrolls by itself, such as a list. The sheet is then as tall as it can be. */
+  fixed?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ title, subtitle, changed = false, foot, children }: Props): ReactElement {
+export function Sheet({ title, subtitle, changed = false, foot, fixed, children }: Props): ReactElement {
   const { dismiss, setChanged } = useSheetControls();
+  const { height } = useWindowDimensions();
   useEffect(() => setChanged(changed), [changed, setChanged]);
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={styles.sheet}>
@@ -28,7 +31,11 @@ export function Sheet({ title, subtitle, changed = false, foot, children }: Prop
         <Titles title={title} subtitle={subtitle} />
         <RoundButton label="Close" icon="close" onPress={dismiss} />
       </Row>
-      <FormScroll style={styles.content}>{children}</FormScroll>
+      {fixed ? (
+        <View style={[styles.sheet, { height }]}>{children}</View>
+      ) : (
+        <FormScroll style={styles.content}>{children}</FormScroll>
+      )}
       {foot !== undefined && (
         <Stack gap="sm" style={styles.foot}>
           {foot}

@@ -1,1 +1,2 @@
-export {};
+export * from './catalogue';
+export * from './product';

@@ -1,1 +1,20 @@
-export {};
+import { type CatalogueEntry, catalogueEntry, type ProductKind } from '@baker/domain';
+import type { QueryContext } from '../context';
+import { readPriceBook } from '../costing/price-book';
+import { type NameSearch, readByName } from '../records/read';
+import { searchKey } from '../records/search-key';
+
+/** Recipes and designs in one list by name, at today's prices. */
+export async function catalogue(
+  context: QueryContext,
+  { only, ...wanted }: NameSearch & { only?: ProductKind } = {},
+): Promise<CatalogueEntry[]> {
+  const recipes = only === 'design' ? [] : await readByName(context, 'recipes', wanted);
+  const designs = only === 'recipe' ? [] : await readByName(context, 'designs', wanted);
+  const book = await readPriceBook(context, { recipes, designs });
+  return [...recipes, ...designs]
+    .map((product) => ({ product, key: searchKey(product.name) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .slice(0, wanted.limit)
+    .map(({ product }) => catalogueEntry(product, book));
+}

@@ -1,0 +1,1 @@
+export { INCOMPLETE, obstacleText, SHORTFALLS } from './price-words';

@@ -1,0 +1,112 @@
+import { type Gap, isGap } from '../costing/cost';
+import { priceBatch } from '../costing/pricing';
+import { type Exact, exact, fixedText } from '../numbers/exact';
+import { exactMoney, type Money, moneyText, roundMoney } from '../numbers/money';
+import { LIMITS } from '../records/fields';
+import {
+  type CostSources,
+  isRecipe,
+  kindOf,
+  type Product,
+  productCost,
+  type ProductKind,
+  rowWithGap,
+  type Shortfall,
+  shortfallOf,
+} from './product';
+
+/** A line for an order, a quote or an invoice, which keeps this price and cost. */
+export interface CataloguePick {
+  productKey: string;
+  recipeId?: string;
+  designId?: string;
+  label: string;
+  unitPrice: string;
+  unitCost: string;
+}
+
+export interface Offer {
+  price: Money;
+  pick: CataloguePick;
+}
+
+export interface ServingOffer extends Offer {
+  /** What a batch comes to when sold singly, which rounding can move off the batch's price. */
+  allServings: Money;
+  belowCost: boolean;
+}
+
+interface Listing {
+  id: string;
+  kind: ProductKind;
+  name: string;
+  servings?: number;
+}
+
+export interface SellableEntry extends Listing {
+  ownPrice: boolean;
+  shortfall?: Shortfall;
+  whole: Offer;
+  /** For a recipe of several servings. `tooSmall` when the price of one rounds to nothing. */
+  serving?: ServingOffer | 'tooSmall';
+}
+
+export interface UnpricedEntry extends Listing {
+  obstacle: Gap | 'tooLarge';
+  rowName?: string;
+}
+
+export type CatalogueEntry = SellableEntry | UnpricedEntry;
+
+const COST_DECIMALS = 4;
+const COST_STEP = '0.0001';
+const PER_SERVING = ', per serving';
+
+/**
+ * A line keeps its cost to four decimals. Of the two neighbours of the exact cost, this is the one with which
+ * `count` of them round to the cost that the editor shows, or else the nearer.
+ */
+function keptCost(total: Exact, count: number, currency: string): string {
+  const each = total.div(count);
+  const shown = roundMoney(total, currency);
+  const nearest = exact(fixedText(each, COST_DECIMALS));
+  const other = nearest.gt(each) ? nearest.sub(COST_STEP) : nearest.add(COST_STEP);
+  const kept = [nearest, other].find((candidate) => roundMoney(candidate.mul(count), currency) === shown);
+  return fixedText(kept ?? nearest, COST_DECIMALS);
+}
+
+export function catalogueEntry(product: Product, sources: CostSources): CatalogueEntry {
+  const { id, name } = product;
+  const { currency } = sources.rates;
+  const servings = isRecipe(product) ? product.servings : undefined;
+  const listing = { id, name, servings, kind: kindOf(product) };
+  const cost = productCost(product, sources);
+  if (isGap(cost)) return { ...listing, obstacle: cost, rowName: rowWithGap(product, cost, sources) };
+  const pricing = priceBatch(cost, product, servings ?? 1, currency);
+  if (typeof pricing === 'string') return { ...listing, obstacle: pricing };
+
+  const offer = (label: string, price: Money, count: number): Offer => ({
+    price,
+    pick: {
+      productKey: id,
+      ...(isRecipe(product) ? { recipeId: id } : { designId: id }),
+      label,
+      unitPrice: moneyText(price),
+      unitCost: keptCost(cost, count, currency),
+    },
+  });
+  const servingOffer = (count: number): SellableEntry['serving'] => {
+    const price = pricing.chargedPerServing;
+    if (price === 0 && pricing.charged > 0) return 'tooSmall';
+    const label = `${name.slice(0, LIMITS.name - PER_SERVING.length)}${PER_SERVING}`;
+    const allServings = roundMoney(exactMoney(price).mul(count), currency);
+    return { ...offer(label, price, count), allServings, belowCost: allServings < pricing.cost };
+  };
+  return {
+    ...listing,
+    ownPrice: product.ownPrice !== undefined,
+    shortfall: shortfallOf(pricing),
+    whole: offer(name, pricing.charged, 1),
+    serving: servings !== undefined && servings > 1 ? servingOffer(servings) : undefined,
+  };
+}

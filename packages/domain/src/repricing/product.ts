@@ -1,0 +1,59 @@
+import { type Cost, designCost, type Gap, recipeCost, rowCost } from '../costing/cost';
+import { type Rates, recipeInputs, type Stock, withItem } from '../costing/from-stock';
+import { type DesignPricing, type Price, priceBatch } from '../costing/pricing';
+import type { Design, Recipe } from '../records/recipe';
+
+/** Anything that the baker prices and sells. */
+export type Product = Recipe | Design;
+export type ProductKind = 'recipe' | 'design';
+
+export interface CostSources {
+  rates: Rates;
+  stock: Stock;
+  baseRecipes: ReadonlyMap<string, Recipe>;
+}
+
+export function isRecipe(product: Product): product is Recipe {
+  return 'ingredients' in product;
+}
+
+export function kindOf(product: Product): ProductKind {
+  return isRecipe(product) ? 'recipe' : 'design';
+}
+
+function baseOf(product: Product, { baseRecipes }: CostSources): Recipe | undefined {
+  return isRecipe(product) ? undefined : baseRecipes.get(product.baseRecipeId ?? '');
+}
+
+export function productCost(product: Product, sources: CostSources): Cost {
+  const { stock, rates } = sources;
+  if (isRecipe(product)) return recipeCost(recipeInputs(product, stock, rates));
+  const base = baseOf(product, sources);
+  if (product.baseRecipeId !== undefined && !base) return 'recipe';
+  return designCost({
+    ...product,
+    components: product.components.map((row) => withItem(row, stock)),
+    base: base && recipeInputs(base, stock, rates),
+    hourlyRate: rates.hourlyRate,
+  });
+}
+
+export function productPrice(product: Product, sources: CostSources): DesignPricing {
+  return priceBatch(productCost(product, sources), product, undefined, sources.rates.currency);
+}
+
+/** The name of the first row, in the product or its base recipe, that has this gap. */
+export function rowWithGap(product: Product, gap: Gap, sources: CostSources): string | undefined {
+  const own = isRecipe(product) ? product.ingredients : product.components;
+  const row = [...own, ...(baseOf(product, sources)?.ingredients ?? [])].find(
+    (each) => rowCost(withItem(each, sources.stock)) === gap,
+  );
+  return sources.stock.get(row?.stockItemId ?? '')?.name ?? (row && 'label' in row ? row.label : undefined);
+}
+
+export type Shortfall = 'belowCost' | 'belowMargin';
+
+export function shortfallOf({ profit, belowMargin }: Price): Shortfall | undefined {
+  if (profit < 0) return 'belowCost';
+  return belowMargin ? 'belowMargin' : undefined;
+}
