@@ -35,6 +35,7 @@ const MESSAGES = {
   'record-too-large': () => 'That is too much to save. Shorten the text or remove some rows.',
   'same-prefix': () => 'Quotes and invoices need different prefixes.',
   'conflict-missing': () => 'That conflict has already been settled.',
+  'newer-record': () => 'A newer version of this app saved that. Update the app first.',
   ...COSTING_REFUSALS,
   ...ORDER_REFUSALS,
   ...REPRICING_REFUSALS,

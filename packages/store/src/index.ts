@@ -1,4 +1,6 @@
 export * from './account/api-client';
+export { ApiError } from './account/http';
+export type { SignedInApi, SignInKeeper } from './account/signed-in-api';
 export type * from './commands';
 export type { DocumentDraft } from './commands/documents';
 export type { SqliteFile, SqlValue } from './database/driver';
@@ -9,3 +11,5 @@ export { searchKey } from './records/search-key';
 export type { StockLevel } from './records/stock-cache';
 export * from './store';
 export type { PhotoFolder } from './sync/photo-folder';
+export { type PullProgress, syncRecords } from './sync/records';
+export * from './sync/syncer';

@@ -4,6 +4,7 @@ import type { CommandContext, QueryContext } from './context';
 import { connect, type SqliteFile } from './database/driver';
 import { migrate } from './database/migrate';
 import * as queries from './queries';
+import { OpenForms } from './records/open-forms';
 import { instantAfter } from './records/write';
 
 type InputOf<Operation> = Operation extends (context: never, ...input: infer Input) => unknown
@@ -34,14 +35,17 @@ export interface Store {
   run: <Name extends CommandName>(name: Name, input: CommandInput<Name>) => Promise<CommandResult<Name>>;
   /** Says that a form is open on a record, until the function that it returns is called. */
   beginEdit: (id: string) => () => void;
+  /** For the sync client: any work as one transaction. */
+  transact: <Result>(work: (context: CommandContext) => Promise<Result>) => Promise<Result>;
+  noteServerTime: (instant: string) => void;
   close: () => Promise<void>;
 }
 
 export interface StoreSettings {
   file: SqliteFile;
   accountId: string;
-  /** This phone's number series, from its sign-in. */
-  series: string;
+  /** This phone's number series, from its sign-in. A takeover changes it. */
+  series: () => string;
   clock: () => Date;
   newId: () => string;
 }
@@ -52,25 +56,35 @@ export function databaseFileName(accountId: string): string {
 
 export async function openStore({ file, accountId, series, clock, newId }: StoreSettings): Promise<Store> {
   const database = connect(file);
+  let clockOffsetMs: number;
   try {
     await migrate(database);
+    ({ clockOffsetMs } = await database.selectFrom('syncCursor').selectAll().executeTakeFirstOrThrow());
   } catch (error) {
     await database.destroy();
     throw error;
   }
 
+  const openForms = new OpenForms();
   let lastInstant: string | undefined;
+  const transact: Store['transact'] = (work) =>
+    database.transaction().execute((db) => {
+      const now = clock();
+      // Entries of one day are listed in the order that they were made, even within a millisecond.
+      lastInstant = instantAfter(lastInstant, now.toISOString());
+      const moment = { today: dayOf(now), now: lastInstant };
+      const serverNow = new Date(now.getTime() + clockOffsetMs).toISOString();
+      return work({ db, accountId, series: series(), moment, serverNow, clockOffsetMs, openForms, newId });
+    });
+
   return {
     query: (name, ...input) => database.connection().execute((db) => QUERIES[name]({ db }, ...input)),
-    run: (name, input) =>
-      database.transaction().execute((db) => {
-        const now = clock();
-        // Entries of one day are listed in the order that they were made, even within a millisecond.
-        lastInstant = instantAfter(lastInstant, now.toISOString());
-        const moment = { today: dayOf(now), now: lastInstant };
-        return COMMANDS[name]({ db, accountId, series, moment, newId }, input);
-      }),
-    beginEdit: () => () => undefined,
+    run: (name, input) => transact((context) => COMMANDS[name](context, input)),
+    transact,
+    beginEdit: (id) => openForms.open(id),
+    noteServerTime(instant) {
+      clockOffsetMs = Date.parse(instant) - clock().getTime();
+    },
     close: () => database.destroy(),
   };
 }

@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { dayOf } from '@baker/domain';
 import { onTestFinished } from 'vitest';
 import { type DocumentDraft, openStore } from '../src';
-import { connect } from '../src/database/driver';
-import { refreshFigures } from '../src/records/figures-cache';
+import { withFreshCaches } from '../src/records/caches';
 import { writeRecord } from '../src/records/write';
 import { openNodeFile } from './node-file';
 
@@ -66,7 +64,7 @@ export function temporaryPath() {
 export async function openPhone({ path = ':memory:', series = '', now = `${TODAY}T12:00` } = {}) {
   const file = openNodeFile(path);
   const clock = { now: new Date(now) };
-  const settings = { accountId: ACCOUNT_ID, series, newId: randomUUID };
+  const settings = { accountId: ACCOUNT_ID, series: () => series, newId: randomUUID };
   const store = await openStore({ ...settings, file, clock: () => clock.now });
   onTestFinished(store.close);
 
@@ -94,18 +92,9 @@ export async function openPhone({ path = ':memory:', series = '', now = `${TODAY
     bytes: () => file.sqlite.serialize(),
     /** Writes a record as one from another phone would be: past every rule. */
     arrive: (type, record) =>
-      connect(file)
-        .transaction()
-        .execute(async (db) => {
-          const context = {
-            ...settings,
-            db,
-            moment: { today: dayOf(clock.now), now: clock.now.toISOString() },
-          };
-          await writeRecord(context, type, record);
-          if (type === 'payments' || type === 'documents')
-            await refreshFigures(context, record.documentId ?? record.id);
-        }),
+      store.transact((context) =>
+        withFreshCaches(context, [{ type, record }], () => writeRecord(context, type, record)),
+      ),
   };
 }
 

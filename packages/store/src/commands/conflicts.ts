@@ -1,1 +1,27 @@
-export {};
+import { RECORD_SCHEMAS, Refusal } from '@baker/domain';
+import type { CommandContext } from '../context';
+import { withFreshCaches } from '../records/caches';
+import { readRecord } from '../records/read';
+import { fieldsOf, type TypedRecord } from '../records/row';
+import { writeRecord, writeTombstone } from '../records/write';
+
+/** Keeps the version that stands. */
+export function dismissConflict(context: CommandContext, id: string): Promise<void> {
+  return writeTombstone(context, 'conflicts', id);
+}
+
+/** Saves the losing version, whole, in place of the one that stands. */
+export async function restoreConflict(context: CommandContext, id: string): Promise<void> {
+  const conflict = await readRecord(context, 'conflicts', id);
+  if (!conflict || conflict.deletedAt !== undefined) throw new Refusal('conflict-missing');
+  if (!(conflict.recordType in RECORD_SCHEMAS)) throw new Refusal('newer-record');
+  const losing = { type: conflict.recordType, record: fieldsOf(conflict.losing) } as TypedRecord;
+  await withFreshCaches(context, [losing], () =>
+    writeRecord(context, losing.type, losing.record, { afresh: true }),
+  );
+  await dismissConflict(context, id);
+}
+
+export async function retryRefused({ db }: CommandContext, _: undefined): Promise<void> {
+  await db.deleteFrom('refusedWrites').execute();
+}

@@ -7,6 +7,7 @@ import type {
   RecordType,
   Version,
 } from '@baker/domain';
+import type { SyncTables } from './sync-tables';
 
 /** The truth: each record whole, as the JSON that sync sends, with columns to find it by. */
 export interface RecordsTable {
@@ -69,7 +70,7 @@ export interface StockLevelsTable {
   low: 0 | 1;
 }
 
-export interface Tables {
+export interface Tables extends SyncTables {
   records: RecordsTable;
   numberSeries: NumberSeriesTable;
   documentFigures: DocumentFiguresTable;

@@ -1,8 +1,9 @@
 import { counts, type Statement, toMoney } from '@baker/domain';
 import type { QueryContext } from '../context';
+import { putRows } from '../database/put-rows';
 import type { DocumentFiguresTable, TakingsTable } from '../database/tables';
 import { searchKey } from './search-key';
-import { readSale } from './statements';
+import { readSales } from './statements';
 
 function figuresRow({ document, status, totals, figures, owed }: Statement): DocumentFiguresTable {
   return {
@@ -40,17 +41,18 @@ function takingsRows({ document, ledger }: Statement): TakingsTable[] {
     }));
 }
 
-/** Derives the cached rows of a document and its partner afresh. Call it after any write to them or their entries. */
-export async function refreshFigures(context: QueryContext, documentId: string): Promise<void> {
+/** Derives the cached rows of documents and their partners afresh. Call it after any write to them or their entries. */
+export async function refreshFigures(context: QueryContext, ...documentIds: string[]): Promise<void> {
   const { db } = context;
-  const { ids, quote, invoice } = await readSale(context, documentId);
+  const sales = await readSales(context, documentIds);
+  const ids = sales.flatMap((sale) => sale.ids);
   await db.deleteFrom('documentFigures').where('id', 'in', ids).execute();
   await db.deleteFrom('takings').where('documentId', 'in', ids).execute();
 
-  const holder = invoice ?? quote;
-  if (!holder) return;
-  const shown = [quote, invoice].filter((statement) => statement !== undefined);
-  await db.insertInto('documentFigures').values(shown.map(figuresRow)).execute();
-  const takings = takingsRows(holder);
-  if (takings.length > 0) await db.insertInto('takings').values(takings).execute();
+  const shown = sales
+    .flatMap(({ quote, invoice }) => [quote, invoice])
+    .filter((statement) => statement !== undefined);
+  const holders = sales.flatMap(({ quote, invoice }) => invoice ?? quote ?? []);
+  await putRows(db, 'documentFigures', shown.map(figuresRow));
+  await putRows(db, 'takings', holders.flatMap(takingsRows));
 }

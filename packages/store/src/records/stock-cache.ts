@@ -1,6 +1,8 @@
 import { isLowStock, stockOnHand, type StockItem } from '@baker/domain';
 import type { QueryContext } from '../context';
-import { readChildren, readRecord } from './read';
+import { putRows } from '../database/put-rows';
+import { groupBy } from './group';
+import { readChildren, readRecords } from './read';
 
 export interface StockLevel {
   item: StockItem;
@@ -8,22 +10,28 @@ export interface StockLevel {
   low: boolean;
 }
 
-/** From the item's own counts and adjustments, not from the cache. */
-export async function stockLevel(context: QueryContext, id: string): Promise<StockLevel | null> {
-  const item = await readRecord(context, 'stockItems', id);
-  if (!item) return null;
-  const onHand = stockOnHand(await readChildren(context, 'stockMoves', [id]));
-  return { item, onHand, low: isLowStock(item, onHand) };
+/** From the items' own counts and adjustments, not from the cache. */
+async function levelsOf(context: QueryContext, ids: readonly string[]): Promise<StockLevel[]> {
+  const items = await readRecords(context, 'stockItems', ids);
+  const moves = groupBy(await readChildren(context, 'stockMoves', ids), (move) => move.stockItemId);
+  return items.map((item) => {
+    const onHand = stockOnHand(moves.get(item.id) ?? []);
+    return { item, onHand, low: isLowStock(item, onHand) };
+  });
 }
 
-/** Derives an item's cached level afresh. Call it after any write to the item or its moves. */
-export async function refreshStockLevel(context: QueryContext, id: string): Promise<void> {
+export async function stockLevel(context: QueryContext, id: string): Promise<StockLevel | null> {
+  return (await levelsOf(context, [id]))[0] ?? null;
+}
+
+/** Derives items' cached levels afresh. Call it after any write to them or their moves. */
+export async function refreshStockLevel(context: QueryContext, ...ids: string[]): Promise<void> {
   const { db } = context;
-  const level = await stockLevel(context, id);
-  await db.deleteFrom('stockLevels').where('id', '=', id).execute();
-  if (!level || level.item.deletedAt !== undefined) return;
-  await db
-    .insertInto('stockLevels')
-    .values({ id, onHand: level.onHand, low: level.low ? 1 : 0 })
-    .execute();
+  const kept = (await levelsOf(context, ids)).filter(({ item }) => item.deletedAt === undefined);
+  await db.deleteFrom('stockLevels').where('id', 'in', ids).execute();
+  await putRows(
+    db,
+    'stockLevels',
+    kept.map(({ item, onHand, low }) => ({ id: item.id, onHand: onHand ?? null, low: low ? 1 : 0 })),
+  );
 }

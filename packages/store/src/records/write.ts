@@ -1,7 +1,9 @@
 import { field, RECORD_SCHEMAS, type RecordOf, type RecordType, Refusal } from '@baker/domain';
 import type { CommandContext } from '../context';
+import { putRows } from '../database/put-rows';
+import { queuePhotos } from './photo-keys';
 import { readRecord } from './read';
-import { searchKey } from './search-key';
+import { baseOf, recordRow, type TypedRecord } from './row';
 
 type Fields = Record<string, unknown>;
 
@@ -23,11 +25,6 @@ function layOver(earlier: unknown, later: unknown): unknown {
   return { ...earlier, ...Object.fromEntries(changed) };
 }
 
-function parentOf(record: RecordOf<RecordType>): string | null {
-  if ('documentId' in record) return record.documentId;
-  return 'stockItemId' in record ? (record.stockItemId ?? null) : null;
-}
-
 export function instantAfter(earlier: string | undefined, now: string): string {
   if (earlier === undefined) return now;
   return new Date(Math.max(Date.parse(earlier) + 1, Date.parse(now))).toISOString();
@@ -38,11 +35,12 @@ export function instantAfter(earlier: string | undefined, now: string): string {
  * `afresh` keeps none of the earlier version's fields, for a new record that takes a deleted one's id.
  */
 export async function writeRecord<Type extends RecordType>(
-  { db, moment, newId }: CommandContext,
+  context: CommandContext,
   type: Type,
   given: RecordOf<Type>,
   { afresh = false }: { afresh?: boolean } = {},
 ): Promise<void> {
+  const { db, serverNow, openForms, newId } = context;
   const earlier = await db
     .selectFrom('records')
     .select(['body', 'updatedAt', 'syncState', 'writeId', 'baseWriteId'])
@@ -55,23 +53,13 @@ export async function writeRecord<Type extends RecordType>(
   if (body === earlier?.body) return;
   if (new TextEncoder().encode(body).length > field.LIMITS.recordBytes) throw new Refusal('record-too-large');
 
-  const name = 'name' in record ? record.name : null;
-  await db
-    .replaceInto('records')
-    .values({
-      type,
-      id: record.id,
-      body,
-      name,
-      nameKey: name === null ? null : searchKey(name),
-      parentId: parentOf(record),
-      deletedAt: record.deletedAt ?? null,
-      updatedAt: instantAfter(earlier?.updatedAt, moment.now),
-      syncState: 'local',
-      writeId: newId(),
-      baseWriteId: earlier?.syncState === 'synced' ? earlier.writeId : (earlier?.baseWriteId ?? null),
-    })
-    .execute();
+  const typed = { type, record } as TypedRecord;
+  const { base } = openForms.baseBefore(record.id, earlier?.writeId) ?? { base: baseOf(earlier) };
+  const updatedAt = instantAfter(earlier?.updatedAt, serverNow);
+  await putRows(db, 'records', [
+    recordRow(typed, body, { updatedAt, syncState: 'local', writeId: newId(), baseWriteId: base }),
+  ]);
+  await queuePhotos(context, [typed], 'upload');
 }
 
 export async function writeTombstone(context: CommandContext, type: RecordType, id: string): Promise<void> {

@@ -1,0 +1,76 @@
+import { apiErrorSchema } from '@baker/domain';
+import { z } from 'zod';
+
+/** `status` is absent when no answer came from the API itself. */
+export class ApiError extends Error {
+  constructor(
+    message: string,
+    readonly status?: number,
+  ) {
+    super(message);
+    this.name = 'ApiError';
+  }
+}
+
+export function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
+export interface Call<Answer> {
+  method: 'GET' | 'POST' | 'DELETE';
+  path: string;
+  /** JSON text, or a form with a file. */
+  body?: string | FormData;
+  token?: string;
+  answer: z.ZodType<Answer>;
+  /** Carries records or a photo, which take longer on a weak signal. */
+  bulky?: true;
+}
+
+export type Http = <Answer>(call: Call<Answer>) => Promise<Answer>;
+
+/** A Wi-Fi portal's page is not taken for a yes. */
+export const NO_CONTENT = z.union([z.literal(''), z.object({})]).transform((): void => undefined);
+
+const BULKY_PATIENCE = 4;
+
+async function bodyOf(response: Response): Promise<unknown> {
+  const type = response.headers.get('content-type') ?? '';
+  if (type.startsWith('image/')) return new Uint8Array(await response.arrayBuffer());
+  return type.includes('json') ? response.json() : response.text();
+}
+
+export function createHttp(baseUrl: string, timeoutMs: number): Http {
+  async function exchange(call: Call<unknown>): Promise<{ status: number; body: unknown }> {
+    const { method, path, body, token, bulky } = call;
+    const headers = {
+      ...(typeof body === 'string' && { 'content-type': 'application/json' }),
+      ...(token && { authorization: `Bearer ${token}` }),
+    };
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), bulky ? timeoutMs * BULKY_PATIENCE : timeoutMs);
+    try {
+      const response = await fetch(`${baseUrl}${path}`, { method, headers, body, signal: abort.signal });
+      return { status: response.status, body: await bodyOf(response) };
+    } catch {
+      throw new ApiError(
+        abort.signal.aborted
+          ? 'The server took too long to answer.'
+          : 'The server cannot be reached. Check your connection.',
+      );
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return async (call) => {
+    const { status, body } = await exchange(call);
+    const answer = call.answer.safeParse(body);
+    if (status < 300 && answer.success) return answer.data;
+    const refusal = apiErrorSchema.safeParse(body);
+    // A 401 from a Wi-Fi portal or a proxy is not the API's word, so it carries no status.
+    throw refusal.success
+      ? new ApiError(refusal.data.message, status)
+      : new ApiError(`The server gave an unexpected answer (${status}).`);
+  };
+}

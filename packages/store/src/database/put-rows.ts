@@ -1,0 +1,22 @@
+import { CompiledQuery } from 'kysely';
+import type { Database } from './driver';
+import type { Tables } from './tables';
+
+const ROWS_A_STATEMENT = 500;
+
+/** Inserts or replaces rows in bulk. The SQL is written here because Kysely builds a node for each value. */
+export async function putRows<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  rows: readonly Tables[Table][],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
+    const some = rows.slice(start, start + ROWS_A_STATEMENT);
+    const values: unknown[] = [];
+    for (const row of some) for (const column of columns) values.push(row[column]);
+    const statement = `replace into ${table} (${columns.join()}) values ${some.map(() => placeholders).join()}`;
+    await db.executeQuery(CompiledQuery.raw(statement, values));
+  }
+}

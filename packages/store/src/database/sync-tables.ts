@@ -1,0 +1,20 @@
+import type { RecordType } from '@baker/domain';
+
+export interface SyncTables {
+  /** One row. */
+  syncCursor: {
+    since: number;
+    /** How far the server's clock is ahead of the phone's. */
+    clockOffsetMs: number;
+    /** By the phone's clock. Null until a pull has reached the end. */
+    syncedAt: string | null;
+  };
+  /** The one batch that has been sent, or is about to be, and is not yet answered. */
+  outbox: { versions: string; batch: string };
+  /** Records that a pull left alone because they had changed here, with the cursor that would bring them again. */
+  skippedPulls: { type: RecordType; id: string; since: number };
+  /** Versions that the server would not take. They wait for an edit or a retry. */
+  refusedWrites: { writeId: string; type: RecordType; id: string; message: string };
+  /** Every photo that a record names, and which way it still has to go. */
+  photos: { key: string; pending: 'upload' | 'download' | null };
+}

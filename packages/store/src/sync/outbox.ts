@@ -1,0 +1,111 @@
+import { type PushAnswer, type RecordType, SYNC_LIMITS } from '@baker/domain';
+import { sql } from 'kysely';
+import { ApiError } from '../account/http';
+import type { QueryContext } from '../context';
+import { putRows } from '../database/put-rows';
+import type { RecordsTable } from '../database/tables';
+import { groupBy } from '../records/group';
+import { IS_WAITING } from './waiting';
+
+// With one more record of the largest size a batch stays near a megabyte, which a weak signal can carry.
+const BATCH_BYTES = 750_000;
+
+type SentVersion = [type: RecordType, id: string, writeId: string, baseWriteId: string | null];
+
+export interface Outgoing {
+  versions: SentVersion[];
+  batch: string;
+}
+
+type WaitingRow = Pick<RecordsTable, 'type' | 'id' | 'body' | 'updatedAt' | 'writeId' | 'baseWriteId'>;
+
+function sentText({ body, updatedAt, writeId, baseWriteId }: WaitingRow): string {
+  const version = JSON.stringify({ updatedAt, syncState: 'local', writeId, baseWriteId });
+  return `${body.slice(0, -1)},${version.slice(1)}`;
+}
+
+async function oldestWaiting({ db }: QueryContext): Promise<WaitingRow[]> {
+  // Sizes first, so that a thousand large records are never read at once.
+  const { rows } = await sql<WaitingRow>`
+    with oldest as (
+      select rowid as place, updatedAt, octet_length(body) as bytes from records
+      where ${IS_WAITING} order by updatedAt limit ${SYNC_LIMITS.records}
+    ), measured as (
+      select place, sum(bytes) over (order by updatedAt rows unbounded preceding) - bytes as before from oldest
+    )
+    select type, id, body, updatedAt, writeId, baseWriteId
+    from measured cross join records on records.rowid = place where before < ${BATCH_BYTES}`.execute(db);
+  return rows;
+}
+
+/** The batch to send. It is stored, and sent unchanged until it is answered, also after a restart. */
+export async function nextOutgoing(context: QueryContext): Promise<Outgoing | undefined> {
+  const { db } = context;
+  const stored = await db.selectFrom('outbox').selectAll().executeTakeFirst();
+  if (stored) return { versions: JSON.parse(stored.versions) as SentVersion[], batch: stored.batch };
+
+  const rows = await oldestWaiting(context);
+  if (rows.length === 0) return undefined;
+  const lists = [...groupBy(rows, ({ type }) => type)].map(
+    ([type, own]) => `${JSON.stringify(type)}:[${own.map(sentText).join()}]`,
+  );
+  const batch = `{"records":{${lists.join()}}}`;
+  const versions = rows.map((row): SentVersion => [row.type, row.id, row.writeId, row.baseWriteId]);
+  await putRows(db, 'outbox', [{ versions: JSON.stringify(versions), batch }]);
+  return { versions, batch };
+}
+
+/** A version that was edited meanwhile stays local. Only a write that stands becomes that edit's base. */
+async function markAnswered({ db }: QueryContext, versions: SentVersion[], stands: boolean): Promise<void> {
+  if (versions.length === 0) return;
+  const isSent = sql`writeId = value ->> 2`;
+  const advances = sql`${sql.lit(stands)} and not ${isSent} and baseWriteId is value ->> 3`;
+  await sql`
+    update records set
+      syncState = iif(${isSent}, ${stands ? 'synced' : 'conflict'}, syncState),
+      baseWriteId = iif(${advances}, value ->> 2, baseWriteId)
+    from json_each(${JSON.stringify(versions)})
+    where records.type = value ->> 0 and records.id = value ->> 1`.execute(db);
+}
+
+/** A winner from elsewhere comes only by pull, so go back for what was skipped while it was changed here. */
+async function rewindForSkipped({ db }: QueryContext): Promise<void> {
+  const { rows } = await sql<{ since: number }>`
+    delete from skippedPulls where exists (
+      select 1 from records where type = skippedPulls.type and id = skippedPulls.id and syncState != 'local'
+    ) returning since`.execute(db);
+  if (rows.length === 0) return;
+  const since = rows.reduce((earliest, row) => Math.min(earliest, row.since), Infinity);
+  await db.updateTable('syncCursor').set({ since }).where('since', '>', since).execute();
+}
+
+export async function settleOutgoing(
+  context: QueryContext,
+  { versions }: Outgoing,
+  { results, stamps }: PushAnswer,
+): Promise<void> {
+  const { db } = context;
+  const resultOf = new Map(results.map((result) => [result.type + result.id, result]));
+  const standing: SentVersion[] = [];
+  const beaten: SentVersion[] = [];
+  const refused = [];
+  for (const version of versions) {
+    const [type, id, writeId] = version;
+    const result = resultOf.get(type + id);
+    if (!result) throw new ApiError('The server left a record unanswered.');
+    if (result.outcome === 'refused') refused.push({ writeId, type, id, message: result.message ?? '' });
+    else (result.outcome === 'synced' || result.won ? standing : beaten).push(version);
+  }
+  await markAnswered(context, standing, true);
+  await markAnswered(context, beaten, false);
+  await putRows(db, 'refusedWrites', refused);
+  await db.deleteFrom('outbox').execute();
+  if (stamps) {
+    await db
+      .updateTable('syncCursor')
+      .set({ since: stamps.after })
+      .where('since', '=', stamps.before)
+      .execute();
+  }
+  await rewindForSkipped(context);
+}
