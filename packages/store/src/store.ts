@@ -45,7 +45,7 @@ export interface StoreSettings {
   file: SqliteFile;
   accountId: string;
   /** This phone's number series, from its sign-in. A takeover changes it. */
-  series: () => string;
+  series: string | (() => string);
   clock: () => Date;
   newId: () => string;
 }
@@ -74,7 +74,16 @@ export async function openStore({ file, accountId, series, clock, newId }: Store
       lastInstant = instantAfter(lastInstant, now.toISOString());
       const moment = { today: dayOf(now), now: lastInstant };
       const serverNow = new Date(now.getTime() + clockOffsetMs).toISOString();
-      return work({ db, accountId, series: series(), moment, serverNow, clockOffsetMs, openForms, newId });
+      return work({
+        db,
+        accountId,
+        series: typeof series === 'string' ? series : series(),
+        moment,
+        serverNow,
+        clockOffsetMs,
+        openForms,
+        newId,
+      });
     });
 
   return {

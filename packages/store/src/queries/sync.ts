@@ -110,7 +110,7 @@ export async function conflict(context: QueryContext, id: string): Promise<Confl
     .executeTakeFirst();
   const named = await db
     .selectFrom('records')
-    .select(['id', sql<string>`coalesce(name, body ->> 'number', body ->> 'title')`.as('name')])
+    .select(['id', sql<string>`coalesce(name, body ->> 'number')`.as('name')])
     .where('type', 'in', ['clients', 'stockItems', 'recipes', 'designs', 'orders', 'documents'])
     .where('id', 'in', `${JSON.stringify(found.losing)}${standing?.body}`.match(UUID) ?? [])
     .execute();

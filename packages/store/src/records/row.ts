@@ -1,4 +1,4 @@
-import type { RecordOf, RecordType, Version } from '@baker/domain';
+import { orderTitle, type RecordOf, type RecordType, type Version } from '@baker/domain';
 import type { RecordsTable } from '../database/tables';
 import { searchKey } from './search-key';
 
@@ -22,9 +22,14 @@ function parentOf({ type, record }: TypedRecord): string | null {
   }
 }
 
+function nameOf({ type, record }: TypedRecord): string | null {
+  if (type === 'orders') return orderTitle(record);
+  return 'name' in record && typeof record.name === 'string' ? record.name : null;
+}
+
 export function recordRow(typed: TypedRecord, body: string, version: Version): RecordsTable {
   const { type, record } = typed;
-  const name = 'name' in record && typeof record.name === 'string' ? record.name : null;
+  const name = nameOf(typed);
   return {
     type,
     id: record.id,

@@ -15,7 +15,7 @@ async function levelsOf(context: QueryContext, ids: readonly string[]): Promise<
   const items = await readRecords(context, 'stockItems', ids);
   const moves = groupBy(await readChildren(context, 'stockMoves', ids), (move) => move.stockItemId);
   return items.map((item) => {
-    const onHand = stockOnHand(moves.get(item.id) ?? []);
+    const onHand = stockOnHand(moves.get(item.id) ?? [], item);
     return { item, onHand, low: isLowStock(item, onHand) };
   });
 }
