@@ -1,9 +1,8 @@
 import { type Adjustment, adjustmentAmount, exact, Refusal, type StockItem } from '@baker/domain';
 import { sql } from 'kysely';
 import type { CommandContext } from '../context';
-import { readRecord } from '../records/read';
 import { refreshStockLevel, type StockLevel } from '../records/stock-cache';
-import { writeMove } from '../stock/moves';
+import { requireStockItem, writeMove } from '../stock/moves';
 
 /** The id is fixed when the sheet opens, so a repeat counts once. */
 export async function adjustStock(
@@ -11,9 +10,7 @@ export async function adjustStock(
   { id, stockItemId, ...change }: { id: string; stockItemId: string } & Adjustment,
 ): Promise<void> {
   if (exact(change.quantity).lte(0)) throw new Refusal('not-positive');
-  const item = await readRecord(context, 'stockItems', stockItemId);
-  if (!item || item.deletedAt !== undefined) throw new Refusal('stock-item-deleted');
-  const amount = adjustmentAmount(item, change);
+  const amount = adjustmentAmount(await requireStockItem(context, stockItemId), change);
   if (!amount) throw new Refusal('stock-unit-unknown');
   await writeMove(context, { id, stockItemId, kind: 'adjustment', ...amount });
   await refreshStockLevel(context, stockItemId);

@@ -1,4 +1,4 @@
-import { type StockAmount, type StockItem, type StockMove, stockOnHand } from '@baker/domain';
+import { Refusal, type StockItem, type StockMove, stockOnHand } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { readChildren, readRecord } from '../records/read';
 import { instantAfter, writeRecord } from '../records/write';
@@ -8,10 +8,14 @@ export function instantAfterMoves({ moment }: CommandContext, moves: readonly St
   return moves.reduce((latest, move) => instantAfter(move.createdAt, latest), moment.now);
 }
 
-type NewMove = Pick<StockMove, 'id' | 'stockItemId' | 'kind' | 'round'> & StockAmount;
+export async function requireStockItem(context: CommandContext, id: string): Promise<StockItem> {
+  const item = await readRecord(context, 'stockItems', id);
+  if (!item || item.deletedAt !== undefined) throw new Refusal('stock-item-deleted');
+  return item;
+}
 
 /** Records a count or an adjustment, once for its id. The caller refreshes the item's level. */
-export async function writeMove(context: CommandContext, move: NewMove): Promise<void> {
+export async function writeMove(context: CommandContext, move: Omit<StockMove, 'createdAt'>): Promise<void> {
   const moves = await readChildren(context, 'stockMoves', [move.stockItemId]);
   if (moves.some(({ id }) => id === move.id)) return;
   const item = await readRecord(context, 'stockItems', move.stockItemId);

@@ -1,18 +1,13 @@
-import { measureName } from '@baker/domain';
-import type { StockFilter, StockLevel } from '@baker/store';
+import type { StockFilter } from '@baker/store';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { CardButton } from '@/components/Card';
 import { CardList } from '@/components/CardList';
 import { Choices } from '@/components/Choices';
-import { FigureStrip } from '@/components/Figures';
 import { Row } from '@/components/layout';
 import { NoMatches, NothingHere } from '@/components/NothingHere';
-import { StatusPill } from '@/components/StatusPill';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/data/business';
 import { usePagedRead } from '@/data/store';
 import { useGo } from '@/navigation/routes';
+import { StockCard } from './StockCard';
 
 const FILTERS: { value: string; label: string; only?: StockFilter }[] = [
   { value: 'all', label: 'All' },
@@ -20,34 +15,6 @@ const FILTERS: { value: string; label: string; only?: StockFilter }[] = [
   { value: 'supply', label: 'Supplies', only: 'supply' },
   { value: 'low', label: 'Low', only: 'low' },
 ];
-
-function StockCard({ level: { item, onHand, low } }: { level: StockLevel }): ReactElement {
-  const go = useGo();
-  const format = useFormat();
-  const pack = `${format.number(item.packSize)} ${measureName(item.packUnit ?? item.unit)}`;
-  return (
-    <CardButton testID="stock-card" onPress={() => go.navigate('StockForm', { id: item.id })}>
-      <Row top>
-        <Text grow type="strong">
-          {item.name}
-        </Text>
-        {low && <StatusPill label="Low" icon="warning-outline" tone="warning" />}
-      </Row>
-      <FigureStrip
-        figures={[
-          {
-            label: `Pack of ${pack}`,
-            value: item.packPrice === undefined ? 'No price yet' : format.finePrice(item.packPrice),
-          },
-          {
-            label: 'On hand',
-            value: onHand === undefined ? 'Not counted' : `${format.number(onHand)} ${item.unit}`,
-          },
-        ]}
-      />
-    </CardButton>
-  );
-}
 
 interface Props {
   header: ReactNode;
@@ -58,6 +25,7 @@ interface Props {
 }
 
 export function StockList({ header, search, filter, onFilter, onCreate }: Props): ReactElement {
+  const go = useGo();
   const only = FILTERS.find(({ value }) => value === filter)?.only;
   return (
     <CardList
@@ -67,6 +35,21 @@ export function StockList({ header, search, filter, onFilter, onCreate }: Props)
         <>
           {header}
           <Choices look="chips" label="Kind of stock" choices={FILTERS} value={filter} onChange={onFilter} />
+          <Row apart gap="none">
+            <Button
+              kind="quiet"
+              icon="barcode-outline"
+              label="Scan"
+              spoken="Scan a barcode"
+              onPress={() => go.navigate('Scan')}
+            />
+            <Button
+              kind="quiet"
+              icon="cart-outline"
+              label="Shopping list"
+              onPress={() => go.navigate('Shopping')}
+            />
+          </Row>
         </>
       }
       render={(level) => <StockCard level={level} />}

@@ -1,3 +1,5 @@
-export { StockList } from './StockList';
+export { AmountFields, amountInputs } from './AmountFields';
 export { STOCK_SCREENS } from './screens';
+export { amountText } from './stock-view';
+export { StockList } from './StockList';
 export { useLowStockAlerts } from './useLowStockAlerts';

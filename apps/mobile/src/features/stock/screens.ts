@@ -1,6 +1,8 @@
 import type { ScreenTable } from '@/navigation/routes';
 import { StockFormScreen } from './form/StockFormScreen';
+import { ScanScreen } from './ScanScreen';
 
 export const STOCK_SCREENS: ScreenTable = {
   StockForm: { screen: StockFormScreen, path: 'stock/:id' },
+  Scan: { screen: ScanScreen, path: 'scan' },
 };

@@ -1,0 +1,55 @@
+import type { ShoppingRow } from '@baker/store';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { RoundButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row, Stack } from '@/components/layout';
+import { openSheet } from '@/components/overlays';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/data/business';
+import { useAttempt } from '@/data/failure';
+import { useRun } from '@/data/store';
+import { space } from '@/theme';
+import { LineSheet } from './LineSheet';
+import { lineAmount } from './shopping-view';
+
+export function LineCard({ row }: { row: ShoppingRow }): ReactElement {
+  const run = useRun();
+  const attempt = useAttempt();
+  const amount = lineAmount(row, useFormat());
+  const { label, checked } = row.line;
+  return (
+    <Card testID="shopping-line">
+      <Row gap="xs">
+        <Tappable
+          role="checkbox"
+          aria-checked={checked}
+          aria-label={`${label}, ${amount}`}
+          style={styles.tick}
+          onPress={() => attempt(() => run('saveShoppingLine', { ...row.line, checked: !checked }))}
+        >
+          <Row>
+            <Icon name={checked ? 'checkbox' : 'square-outline'} points={space.xl} />
+            <Stack grow gap="none">
+              <Text type="strong" struck={checked} tone={checked ? 'muted' : 'text'}>
+                {label}
+              </Text>
+              <Text figures tone="second">
+                {amount}
+              </Text>
+            </Stack>
+          </Row>
+        </Tappable>
+        <RoundButton
+          label={`Edit ${label}`}
+          icon="create-outline"
+          onPress={() => openSheet(<LineSheet row={row} />)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tick: { flex: 1 } });

@@ -1,0 +1,27 @@
+import { field, type Formatter, type Measure, MEASURES, measuresFor, type StockItem } from '@baker/domain';
+import { type ReactElement, useMemo } from 'react';
+import { z } from 'zod';
+import { Pair } from '@/components/layout';
+import { PickerEntry } from '@/forms/ChoiceEntry';
+import { numberInput } from '@/forms/inputs';
+import { measureChoices } from '@/forms/measure-choices';
+import { QuantityEntry } from '@/forms/TextEntry';
+
+export function amountInputs(format: Formatter): {
+  quantity: z.ZodType<string, string>;
+  unit: z.ZodType<Measure, Measure>;
+} {
+  return { quantity: numberInput(format, 'quantity', field.positiveQuantity), unit: z.enum(MEASURES) };
+}
+
+/** A form's `quantity`, and its `unit` where the item can be measured in more than one. */
+export function AmountFields({ item }: { item: StockItem | undefined }): ReactElement {
+  const units = useMemo(() => measureChoices(item ? measuresFor(item) : []), [item]);
+  if (units.length <= 1) return <QuantityEntry name="quantity" label="Quantity" after={item?.unit} />;
+  return (
+    <Pair narrow>
+      <QuantityEntry name="quantity" label="Quantity" />
+      <PickerEntry name="unit" label="Unit" choices={units} />
+    </Pair>
+  );
+}
