@@ -23,3 +23,8 @@ export function conflictIdFor(losingWriteId: string): string {
 export function shoppingLineIdFor(stockItemId: string, round: number): string {
   return v5(`shopping:${stockItemId}:${round}`, NAMESPACE);
 }
+
+/** Two phones that import one contact before they have synced make one client. */
+export function importedClientId(accountId: string, contactKey: string): string {
+  return v5(`contact:${accountId}:${contactKey}`, NAMESPACE);
+}

@@ -1,1 +1,2 @@
-export {};
+export * from './contacts';
+export * from './stars';

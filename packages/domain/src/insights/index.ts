@@ -1,1 +1,4 @@
-export {};
+export * from './axis';
+export * from './collection';
+export * from './products';
+export * from './trend';

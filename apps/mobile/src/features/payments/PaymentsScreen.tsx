@@ -1,17 +1,13 @@
-import { type DayRange, field, METHOD_NAMES, periodAround, type TakingsRow } from '@baker/domain';
+import { type DayRange, METHOD_NAMES, type TakingsRow } from '@baker/domain';
 import { takingsCsv } from '@baker/paperwork';
-import { type ReactElement, useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { AmountRow } from '@/components/AmountRow';
 import { Button } from '@/components/Button';
 import { Card, CardButton } from '@/components/Card';
 import { CardList } from '@/components/CardList';
-import { Choices } from '@/components/Choices';
 import { FigureBlock, FigureStrip } from '@/components/Figures';
-import { Pair } from '@/components/layout';
 import { Loaded } from '@/components/Loaded';
 import { NothingHere } from '@/components/NothingHere';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { toastFailure } from '@/components/toast';
@@ -19,16 +15,10 @@ import { dotted } from '@/components/words';
 import { useFormat } from '@/data/business';
 import { useAttempt } from '@/data/failure';
 import { usePagedRead, useRead, useStore } from '@/data/store';
-import { useToday } from '@/data/today';
-import { DayEntry } from '@/forms/ChoiceEntry';
 import { ONCE, useGo } from '@/navigation/routes';
 import { shareCsv } from '@/platform/share';
-import { type Period, PERIODS } from './periods';
-
-function rangeProblem({ from, to }: DayRange): string | undefined {
-  if (![from, to].every((day) => field.day.safeParse(day).success)) return 'Choose both dates.';
-  return from > to ? 'The first date is after the last.' : undefined;
-}
+import { PERIODS } from './periods';
+import { usePeriod } from './usePeriod';
 
 function PeriodTotals({ range }: { range: DayRange }): ReactElement {
   const format = useFormat();
@@ -72,13 +62,8 @@ function TakingsCard({ row }: { row: TakingsRow }): ReactElement {
 export function PaymentsScreen(): ReactElement {
   const store = useStore();
   const format = useFormat();
-  const today = useToday();
   const attempt = useAttempt();
-  const [period, setPeriod] = useState<Period>('thisMonth');
-  const custom = useForm<DayRange>({ defaultValues: { from: periodAround(today, 'month').from, to: today } });
-  const [from, to] = useWatch({ control: custom.control, name: ['from', 'to'] });
-  const range = PERIODS.find(({ value }) => value === period)?.range?.(today) ?? { from, to };
-  const problem = rangeProblem(range);
+  const { range, problem, picker } = usePeriod(PERIODS, 'thisMonth');
 
   const exportCsv = async (): Promise<void> => {
     if (problem !== undefined) return toastFailure(problem);
@@ -98,16 +83,8 @@ export function PaymentsScreen(): ReactElement {
         keyOf={(row) => row.entryId}
         header={
           <>
-            <Choices look="chips" label="Period" choices={PERIODS} value={period} onChange={setPeriod} />
-            {period === 'custom' && (
-              <FormProvider {...custom}>
-                <Pair>
-                  <DayEntry name="from" label="From" />
-                  <DayEntry name="to" label="To" />
-                </Pair>
-              </FormProvider>
-            )}
-            {problem === undefined ? <PeriodTotals range={range} /> : <Notice tone="bad" message={problem} />}
+            {picker}
+            {problem === undefined && <PeriodTotals range={range} />}
           </>
         }
         render={(row) => <TakingsCard row={row} />}

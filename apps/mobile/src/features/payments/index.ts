@@ -4,3 +4,5 @@ export { OwedLine } from './components/OwedLine';
 export { openCancel, openPayment, openRefund, openReminder, openSpread } from './sheets/open';
 export { rowRemark, statusLook } from './standing';
 export { PAYMENT_SCREENS } from './screens';
+export type { Period } from './periods';
+export { usePeriod } from './usePeriod';

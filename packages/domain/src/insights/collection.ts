@@ -1,0 +1,11 @@
+import { exact, fixedText } from '../numbers/exact';
+import type { Money } from '../numbers/money';
+
+/**
+ * What was received as a percentage of what was invoiced, to 1 decimal. It passes 100 when older invoices
+ * are paid, and there is none when nothing was invoiced.
+ */
+export function collectionRate(received: Money, invoiced: Money): string | undefined {
+  if (invoiced === 0) return undefined;
+  return fixedText(exact(received).mul(100).div(invoiced), 1).replace(/\.0$/, '');
+}
