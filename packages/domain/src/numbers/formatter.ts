@@ -27,6 +27,8 @@ export interface Formatter {
   shortWeekday: (day: Day) => string;
   /** "January 2027" */
   month: (day: Day) => string;
+  /** "Jan 2027" */
+  shortMonth: (day: Day) => string;
   /** A time on the clock, given as HH:mm: "2:30 PM". */
   time: (time: string) => string;
 }
@@ -72,6 +74,7 @@ export function createFormatter(locale: string, currency: string, keypadMark?: s
     shortWeekday: dayWriter(locale, { weekday: 'short' }),
     // The calendar's grid is a Gregorian month, whichever calendar the locale prefers.
     month: dayWriter(locale, { month: 'long', year: 'numeric', calendar: 'gregory' }),
+    shortMonth: dayWriter(locale, { month: 'short', year: 'numeric', calendar: 'gregory' }),
     time: (time) => times.format(new Date(`2000-01-01T${time}:00Z`)),
   };
 }
