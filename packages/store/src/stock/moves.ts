@@ -4,8 +4,8 @@ import { readChildren, readRecord } from '../records/read';
 import { instantAfter, writeRecord } from '../records/write';
 
 /** After every move that the baker has seen, or a clock put back would bury what comes next. */
-export function instantAfterMoves({ moment }: CommandContext, moves: readonly StockMove[]): string {
-  return moves.reduce((latest, move) => instantAfter(move.createdAt, latest), moment.now);
+export function instantAfterMoves({ serverNow }: CommandContext, moves: readonly StockMove[]): string {
+  return moves.reduce((latest, move) => instantAfter(move.createdAt, latest), serverNow);
 }
 
 export async function requireStockItem(context: CommandContext, id: string): Promise<StockItem> {
