@@ -3,26 +3,32 @@ import { JwtModule } from '@nestjs/jwt';
 import { minutes, ThrottlerModule } from '@nestjs/throttler';
 import type { Database } from './common/database/database';
 import { DatabaseModule } from './common/database/database.module';
+import { SETTINGS, type Settings } from './common/settings';
 import { AccountModule } from './modules/account/account.module';
 import { AuthModule } from './modules/auth/auth.module';
 import { HealthModule } from './modules/health/health.module';
+import { MediaModule } from './modules/media/media.module';
+import { SyncModule } from './modules/sync/sync.module';
 
 interface AppOptions {
   database: Database;
   signingSecret: string;
-  triesPerMinute: number;
+  settings: Settings;
 }
 
-@Module({ imports: [AuthModule, AccountModule, HealthModule] })
+@Module({ imports: [AuthModule, AccountModule, SyncModule, MediaModule, HealthModule] })
 export class AppModule {
-  static register({ database, signingSecret, triesPerMinute }: AppOptions): DynamicModule {
+  static register({ database, signingSecret, settings }: AppOptions): DynamicModule {
     return {
       module: AppModule,
       imports: [
         DatabaseModule.register(database),
         JwtModule.register({ global: true, secret: signingSecret }),
-        ThrottlerModule.forRoot([{ ttl: minutes(1), limit: triesPerMinute }]),
+        ThrottlerModule.forRoot([{ ttl: minutes(1), limit: settings.signInTriesPerMinute }]),
       ],
+      global: true,
+      providers: [{ provide: SETTINGS, useValue: settings }],
+      exports: [SETTINGS],
     };
   }
 }

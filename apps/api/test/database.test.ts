@@ -13,7 +13,8 @@ test('a database from a newer version is refused', async () => {
 
 test('a migration that fails part-way changes nothing', async () => {
   const { database } = await openApp();
-  for (const table of ['refresh_tokens', 'sign_ins', 'devices', 'accounts', 'kysely_migration']) {
+  const second = ['records', 'past_writes', 'pushes', 'reset_codes', 'deleted_accounts'];
+  for (const table of [...second, 'refresh_tokens', 'sign_ins', 'devices', 'accounts', 'kysely_migration']) {
     await database.schema.dropTable(table).execute();
   }
   await database.schema.createTable('sign_ins').addColumn('in_the_way', 'text').execute();

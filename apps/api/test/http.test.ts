@@ -90,11 +90,16 @@ describe('the reference', () => {
 
     expect(Object.keys(paths).toSorted()).toEqual([
       '/account',
+      '/account/series',
       '/auth/login',
       '/auth/logout',
       '/auth/refresh',
+      '/auth/reset',
       '/auth/signup',
       '/health',
+      '/media',
+      '/media/{key}',
+      '/sync',
     ]);
     expect(paths['/auth/signup'].post.requestBody.content['application/json'].schema.required).toEqual([
       'email',

@@ -12,6 +12,8 @@ const START_TIMEOUT_MS = 60_000;
 const UNSET = {
   DATABASE_URL: '',
   JWT_SECRET: '',
+  SMTP_URL: '',
+  MAIL_FROM: '',
   TRUST_PROXY: '',
   SIGN_IN_TRIES_PER_MINUTE: '',
   LOG_LEVEL: '',

@@ -7,6 +7,9 @@ export const MIN_SECRET_LENGTH = 32;
 const DEFAULT_DATA_DIR = fileURLToPath(new URL('../../../../data', import.meta.url));
 const LOG_LEVELS = ['info', 'error', 'silent'] as const;
 
+/** What a provider injects to get the settings. */
+export const SETTINGS = Symbol('settings');
+
 export interface Settings {
   port: number;
   /** Every interface when undefined. */
@@ -14,6 +17,8 @@ export interface Settings {
   dataDir: string;
   databaseUrl: string | undefined;
   jwtSecret: string | undefined;
+  smtpUrl: string | undefined;
+  mailFrom: string;
   trustedProxies: number;
   signInTriesPerMinute: number;
   logLevel: (typeof LOG_LEVELS)[number];
@@ -41,6 +46,13 @@ const environmentSchema = z
       .string()
       .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters.`)
       .optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtps://user:password@host.' })
+      .optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(/^.+@.+$/, 'must be an address such as bakery@example.com.')
+      .default('no-reply@localhost'),
     TRUST_PROXY: wholeNumber(0, 10).default(0),
     SIGN_IN_TRIES_PER_MINUTE: wholeNumber(1, 100_000).default(30),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}.`).default('error'),
@@ -63,6 +75,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     jwtSecret: data.JWT_SECRET,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
     trustedProxies: data.TRUST_PROXY,
     signInTriesPerMinute: data.SIGN_IN_TRIES_PER_MINUTE,
     logLevel: data.LOG_LEVEL,

@@ -1,9 +1,10 @@
 import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator, sql } from 'kysely';
 import type { Database } from './database';
 import { accounts } from './migrations/0001-accounts';
+import { sync } from './migrations/0002-sync';
 
 // Applied in the order of their names. A released migration is never changed.
-const MIGRATIONS: Record<string, Migration> = { '0001-accounts': accounts };
+const MIGRATIONS: Record<string, Migration> = { '0001-accounts': accounts, '0002-sync': sync };
 
 async function appliedMigrations(database: Database): Promise<string[]> {
   const tables = await database.introspection.getTables({ withInternalKyselyTables: true });

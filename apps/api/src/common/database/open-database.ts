@@ -1,3 +1,4 @@
+import { dataFile } from '../data-folder';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 import { Database } from './database';
@@ -8,7 +9,10 @@ import { sqliteDialect } from './sqlite';
 /** PostgreSQL when its address is given, else SQLite in the data folder, with the schema up to date. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
   const database = new Database({
-    dialect: databaseUrl === undefined ? sqliteDialect(dataDir) : postgresDialect(databaseUrl),
+    dialect:
+      databaseUrl === undefined
+        ? sqliteDialect(() => dataFile(dataDir, 'api.sqlite'))
+        : postgresDialect(databaseUrl),
   });
   try {
     await migrate(database);

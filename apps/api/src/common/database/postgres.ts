@@ -4,12 +4,26 @@ import pg from 'pg';
 // Both are below the 15 seconds after which the app gives up on a call.
 const CONNECT_TIMEOUT_MS = 4000;
 const QUERY_TIMEOUT_MS = 10_000;
+const QUEUE_TIMEOUT_MS = 60_000;
+
+// The pool has one limit for connecting and for waiting one's turn, but a busy database is not a lost one.
+class PromptClient extends pg.Client {
+  constructor(config?: pg.ClientConfig) {
+    super({ ...config, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  }
+}
+
+// Stamps and counts fit a number, which is what SQLite answers with.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    Client: PromptClient,
+    connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    types,
   });
   // A lost connection fails its own query and is replaced. Unheard, its event would also end the process.
   const outlive = (): void => undefined;

@@ -1,6 +1,5 @@
 import Sqlite from 'better-sqlite3';
 import { type Dialect, type DialectAdapter, SqliteAdapter, SqliteDialect } from 'kysely';
-import { dataFile } from '../data-folder';
 
 // SQLite can roll back a schema change, but Kysely assumes not, so a crash would leave half a migration.
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -15,8 +14,8 @@ class AtomicMigrationDialect extends SqliteDialect {
   }
 }
 
-function openFile(dataDir: string): Sqlite.Database {
-  const file = new Sqlite(dataFile(dataDir, 'api.sqlite'));
+function openFile(path: string): Sqlite.Database {
+  const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
   // A write that was answered must survive a power cut.
   file.pragma('synchronous = FULL');
@@ -24,6 +23,6 @@ function openFile(dataDir: string): Sqlite.Database {
   return file;
 }
 
-export function sqliteDialect(dataDir: string): Dialect {
-  return new AtomicMigrationDialect({ database: () => Promise.resolve(openFile(dataDir)) });
+export function sqliteDialect(pathOf: () => string): Dialect {
+  return new AtomicMigrationDialect({ database: () => Promise.resolve(openFile(pathOf())) });
 }

@@ -1,3 +1,6 @@
+/** How a write fared when it first arrived: without a rival, or against one. */
+export type WriteOutcome = 'synced' | 'won' | 'lost';
+
 /** Times are ISO 8601 text in UTC, which both databases store and compare alike. */
 export interface Tables {
   accounts: { id: string; email: string; password_hash: string; created_at: string };
@@ -5,4 +8,24 @@ export interface Tables {
   sign_ins: { id: string; account_id: string; device_id: string | null; expires_at: string };
   /** A token's successors are those of the next generation in its sign-in. */
   refresh_tokens: { hash: string; sign_in_id: string; generation: number };
+  /** The version that stands of each record. `body` is its JSON as a pull sends it, and `bytes` its size. */
+  records: {
+    account_id: string;
+    type: string;
+    id: string;
+    write_id: string;
+    outcome: WriteOutcome;
+    updated_at: string;
+    stamp: number;
+    bytes: number;
+    body: string;
+  };
+  /** Writes that lost or were replaced, so that one sent again is known. */
+  past_writes: { account_id: string; type: string; id: string; write_id: string; outcome: WriteOutcome };
+  /** The stamps that each push took. */
+  pushes: { account_id: string; first_stamp: number; last_stamp: number };
+  /** The newest code of an account. `mails` counts those sent since one last expired. */
+  reset_codes: { account_id: string; hash: string; expires_at: string; guesses_left: number; mails: number };
+  /** Accounts whose rows are gone and whose files may not be yet. */
+  deleted_accounts: { id: string };
 }

@@ -6,7 +6,7 @@ import { type FailureCode, FAILURES } from './failures';
 export function serveApiReference(app: INestApplication): void {
   const outline = new DocumentBuilder()
     .setTitle('Home baker API')
-    .setDescription('Accounts and sign-ins for the phone app. Every error is `{ code, message }`.')
+    .setDescription('Accounts, sync and photos for the phone app. Every error is `{ code, message }`.')
     .addBearerAuth()
     .build();
   SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, outline), {
@@ -18,11 +18,14 @@ export function serveApiReference(app: INestApplication): void {
 export function MayFailWith(...codes: FailureCode[]): MethodDecorator {
   return applyDecorators(
     ...codes.map((code) =>
-      ApiResponse({
-        status: FAILURES[code].status,
-        description: `\`${code}\`: ${FAILURES[code].message}`,
-        standardSchema: apiErrorSchema,
-      }),
+      ApiResponse(
+        {
+          status: FAILURES[code].status,
+          description: `\`${code}\`: ${FAILURES[code].message}`,
+          standardSchema: apiErrorSchema,
+        },
+        { overrideExisting: false },
+      ),
     ),
   );
 }

@@ -11,6 +11,7 @@ import { ApiCreatedResponse, ApiNoContentResponse, ApiOkResponse, ApiOperation }
 import { ThrottlerGuard } from '@nestjs/throttler';
 import { z } from 'zod';
 import { MayFailWith } from '../../common/http/api-reference';
+import { Failure } from '../../common/http/failures';
 import { CredentialsService } from './credentials.service';
 import { SignInsService } from './sign-ins.service';
 
@@ -40,7 +41,9 @@ export class AuthController {
   @ApiOkResponse({ standardSchema: signInSchema })
   @MayFailWith('invalid_request', 'wrong_credentials', 'too_many_tries')
   async login(@Body({ schema: loginSchema }) body: Credentials): Promise<SignIn> {
-    return this.signIns.start(await this.credentials.identify(body), body.deviceId);
+    const proven = await this.credentials.identify(body);
+    if (!proven) throw new Failure('wrong_credentials');
+    return this.signIns.start(proven, body.deviceId);
   }
 
   @Post('refresh')

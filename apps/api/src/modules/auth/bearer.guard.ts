@@ -1,12 +1,11 @@
-import type { Account } from '@baker/domain';
 import { type CanActivate, createParamDecorator, type ExecutionContext, Injectable } from '@nestjs/common';
 import type { Request } from 'express';
 import { Failure } from '../../common/http/failures';
-import { SignInsService } from './sign-ins.service';
+import { type Caller, SignInsService } from './sign-ins.service';
 
-type OwnedRequest = Request & { owner: Account };
+type AdmittedRequest = Request & { caller: Caller };
 
-const requestOf = (context: ExecutionContext): OwnedRequest => context.switchToHttp().getRequest();
+const requestOf = (context: ExecutionContext): AdmittedRequest => context.switchToHttp().getRequest();
 
 /** Admits a call that carries the access token of an open sign-in. */
 @Injectable()
@@ -17,10 +16,10 @@ export class BearerGuard implements CanActivate {
     const request = requestOf(context);
     const accessToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (accessToken === undefined) throw new Failure('invalid_token');
-    request.owner = await this.signIns.ownerOf(accessToken);
+    request.caller = await this.signIns.callerWith(accessToken);
     return true;
   }
 }
 
-/** The account that `BearerGuard` admitted. */
-export const Owner = createParamDecorator((_: unknown, context) => requestOf(context).owner);
+/** The caller that `BearerGuard` admitted. */
+export const Admitted = createParamDecorator((_: unknown, context) => requestOf(context).caller);

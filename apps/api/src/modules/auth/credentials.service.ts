@@ -5,37 +5,41 @@ import { Database } from '../../common/database/database';
 import { Failure } from '../../common/http/failures';
 import { hashPassword, passwordMatches } from './passwords';
 
+/** An account, and the stored hash that its caller's password matched. */
+export interface ProvenAccount {
+  account: Account;
+  passwordHash: string;
+}
+
 @Injectable()
 export class CredentialsService {
-  /** Checked when the email is unknown, so that the refusal takes as long as for a wrong password. */
-  private readonly decoyHash = hashPassword(randomUUID());
-
   constructor(private readonly database: Database) {}
 
-  async createAccount({ email, password }: Credentials): Promise<Account> {
+  async createAccount({ email, password }: Credentials): Promise<ProvenAccount> {
+    const passwordHash = await hashPassword(password);
     const account = await this.database
       .insertInto('accounts')
       .values({
         id: randomUUID(),
         email,
-        password_hash: await hashPassword(password),
+        password_hash: passwordHash,
         created_at: new Date().toISOString(),
       })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning(['id', 'email'])
       .executeTakeFirst();
     if (!account) throw new Failure('email_taken');
-    return account;
+    return { account, passwordHash };
   }
 
-  async identify({ email, password }: Credentials): Promise<Account> {
-    const account = await this.database
+  /** Undefined for a wrong password and an unknown email alike. */
+  async identify({ email, password }: Credentials): Promise<ProvenAccount | undefined> {
+    const row = await this.database
       .selectFrom('accounts')
       .select(['id', 'password_hash'])
       .where('email', '=', email)
       .executeTakeFirst();
-    const matches = await passwordMatches(password, account?.password_hash ?? (await this.decoyHash));
-    if (!account || !matches) throw new Failure('wrong_credentials');
-    return { id: account.id, email };
+    const matches = await passwordMatches(password, row?.password_hash);
+    return row && matches ? { account: { id: row.id, email }, passwordHash: row.password_hash } : undefined;
   }
 }

@@ -1,4 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
+import { randomUUID } from 'node:crypto';
 
 // The library's algorithm is argon2id unless told otherwise.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -10,6 +11,9 @@ export function hashPassword(password: string): Promise<string> {
   return hash(canonical(password), COST);
 }
 
-export function passwordMatches(password: string, passwordHash: string): Promise<boolean> {
-  return verify(passwordHash, canonical(password));
+const decoyHash = hashPassword(randomUUID());
+
+/** Without a hash it checks a decoy, so that an unknown email takes as long to refuse as a wrong password. */
+export async function passwordMatches(password: string, passwordHash: string | undefined): Promise<boolean> {
+  return verify(passwordHash ?? (await decoyHash), canonical(password));
 }

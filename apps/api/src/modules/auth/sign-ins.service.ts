@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { Database, type Work } from '../../common/database/database';
 import { Failure } from '../../common/http/failures';
 import { AccessTokens } from './access-tokens';
+import type { ProvenAccount } from './credentials.service';
 import { claimSeries } from './number-series';
 import { fingerprint, issueRefreshToken, rotateRefreshToken } from './refresh-tokens';
 
@@ -13,6 +14,10 @@ interface OpenSignIn {
   id: string;
   account: Account;
   deviceId: string | null;
+}
+
+export interface Caller extends OpenSignIn {
+  series: string | null;
 }
 
 const now = (): string => new Date().toISOString();
@@ -26,9 +31,17 @@ export class SignInsService {
     private readonly accessTokens: AccessTokens,
   ) {}
 
-  start(account: Account, deviceId: string | null = null): Promise<SignIn> {
+  start({ account, passwordHash }: ProvenAccount, deviceId: string | null = null): Promise<SignIn> {
     const id = randomUUID();
     return this.database.withAccountLock(account.id, async (work) => {
+      // A reset or a deletion may have finished while the password was being checked.
+      const unchanged = await work
+        .selectFrom('accounts')
+        .select('id')
+        .where('id', '=', account.id)
+        .where('password_hash', '=', passwordHash)
+        .executeTakeFirst();
+      if (!unchanged) throw new Failure('wrong_credentials');
       await work
         .deleteFrom('sign_ins')
         .where('account_id', '=', account.id)
@@ -67,15 +80,35 @@ export class SignInsService {
   }
 
   /** Asks the database on every call, so that an access token dies with its sign-in. */
-  async ownerOf(accessToken: string): Promise<Account> {
-    const account = await this.database
+  async callerWith(accessToken: string): Promise<Caller> {
+    const id = this.accessTokens.signInIdOf(accessToken);
+    const row = await this.database
       .selectFrom('sign_ins')
       .innerJoin('accounts', 'accounts.id', 'sign_ins.account_id')
-      .select(['accounts.id', 'accounts.email'])
-      .where('sign_ins.id', '=', this.accessTokens.signInIdOf(accessToken))
+      .leftJoin('devices', (join) =>
+        join
+          .onRef('devices.account_id', '=', 'accounts.id')
+          .onRef('devices.device_id', '=', 'sign_ins.device_id'),
+      )
+      .select(['sign_ins.account_id', 'email', 'sign_ins.device_id', 'series'])
+      .where('sign_ins.id', '=', id)
       .executeTakeFirst();
-    if (!account) throw new Failure('invalid_token');
-    return account;
+    if (!row) throw new Failure('invalid_token');
+    return {
+      id,
+      account: { id: row.account_id, email: row.email },
+      deviceId: row.device_id,
+      series: row.series,
+    };
+  }
+
+  /** Runs work under the account's lock, unless the sign-in or the account has ended since it was admitted. */
+  whileOpen<Result>({ id, account }: Caller, run: (work: Work) => Promise<Result>): Promise<Result> {
+    return this.database.withAccountLock(account.id, async (work) => {
+      const open = await work.selectFrom('sign_ins').select('id').where('id', '=', id).executeTakeFirst();
+      if (!open) throw new Failure('invalid_token');
+      return run(work);
+    });
   }
 
   private async findByRefreshToken(refreshToken: string): Promise<OpenSignIn | undefined> {

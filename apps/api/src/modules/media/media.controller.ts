@@ -1,0 +1,83 @@
+import { field, mediaAnswerSchema, SYNC_LIMITS } from '@baker/domain';
+import {
+  Body,
+  Controller,
+  Get,
+  Param,
+  Post,
+  StreamableFile,
+  UploadedFile,
+  UseGuards,
+  UseInterceptors,
+} from '@nestjs/common';
+import {
+  ApiBearerAuth,
+  ApiBody,
+  ApiConsumes,
+  ApiCreatedResponse,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { MayFailWith } from '../../common/http/api-reference';
+import { parseBody } from '../../common/http/body-validation';
+import { Failure } from '../../common/http/failures';
+import { BodyLimit } from '../../common/http/json-body';
+import { Admitted, BearerGuard } from '../auth/bearer.guard';
+import { type Caller, SignInsService } from '../auth/sign-ins.service';
+import { IMAGE_TYPES, imageTypeOf } from './image-type';
+import { MediaFolder } from './media-folder';
+import { NOT_AN_UPLOAD, UploadInterceptor } from './upload.interceptor';
+
+const FORM_WRAPPING_BYTES = 16 * 1024;
+const BINARY = { type: 'string', format: 'binary' };
+
+const formSchema = z.object({ key: z.uuid('A photo’s key is a uuid.').optional() });
+
+@Controller('media')
+@UseGuards(BearerGuard)
+@ApiBearerAuth()
+export class MediaController {
+  constructor(
+    private readonly folder: MediaFolder,
+    private readonly signIns: SignInsService,
+  ) {}
+
+  @Post()
+  @BodyLimit(SYNC_LIMITS.imageBytes + FORM_WRAPPING_BYTES)
+  @UseInterceptors(UploadInterceptor)
+  @ApiOperation({ summary: 'Store a photo' })
+  @ApiConsumes('multipart/form-data')
+  @ApiBody({
+    schema: {
+      type: 'object',
+      required: ['file'],
+      properties: { file: BINARY, key: { type: 'string', format: 'uuid' } },
+    },
+  })
+  @ApiCreatedResponse({ standardSchema: mediaAnswerSchema })
+  @MayFailWith('invalid_request', 'invalid_token', 'key_taken', 'too_large')
+  async upload(
+    @Admitted() caller: Caller,
+    @UploadedFile() file: { buffer: Buffer } | undefined,
+    @Body() form: unknown,
+  ): Promise<z.infer<typeof mediaAnswerSchema>> {
+    if (!file) throw new Failure('invalid_request', NOT_AN_UPLOAD);
+    if (!imageTypeOf(file.buffer))
+      throw new Failure('invalid_request', 'A photo must be a JPEG, PNG or WebP image.');
+    const photoKey = parseBody(formSchema, form).key ?? randomUUID();
+    await this.signIns.whileOpen(caller, () => this.folder.keep(caller.account.id, photoKey, file.buffer));
+    return { photoKey };
+  }
+
+  @Get(':key')
+  @ApiOperation({ summary: 'Read one of the account’s photos' })
+  @ApiOkResponse({ content: Object.fromEntries(IMAGE_TYPES.map((type) => [type, { schema: BINARY }])) })
+  @MayFailWith('invalid_token', 'not_found')
+  async download(@Admitted() { account }: Caller, @Param('key') key: string): Promise<StreamableFile> {
+    const content = z.validate(field.id, key) ? await this.folder.read(account.id, key) : undefined;
+    if (!content) throw new Failure('not_found', 'That photo is not on the server.');
+    return new StreamableFile(content, { type: imageTypeOf(content) });
+  }
+}

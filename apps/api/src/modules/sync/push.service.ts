@@ -1,0 +1,69 @@
+import { type PushAnswer, type PushResult, SYNC_LIMITS } from '@baker/domain';
+import { Injectable } from '@nestjs/common';
+import type { Work } from '../../common/database/database';
+import type { WriteOutcome } from '../../common/database/tables';
+import { Failure } from '../../common/http/failures';
+import { type Caller, SignInsService } from '../auth/sign-ins.service';
+import { checkRecord, idOf, totalsFault } from './check-record';
+import { readStored, RecordBatch } from './record-batch';
+import { settleWrite } from './settle-write';
+import type { Write } from './write';
+
+// Until a business has come, totals are rounded to two decimals, as in most currencies.
+const ASSUMED_CURRENCY = 'USD';
+
+const RESULTS = {
+  synced: { outcome: 'synced' },
+  won: { outcome: 'conflict', won: true },
+  lost: { outcome: 'conflict', won: false },
+} as const satisfies Record<WriteOutcome, Partial<PushResult>>;
+
+async function currencyOf(work: Work, accountId: string, writes: Write[]): Promise<string> {
+  const business =
+    writes.find(({ type }) => type === 'businesses') ??
+    (await readStored(work, accountId, 'businesses', accountId));
+  return (business?.record.currency as string | undefined) ?? ASSUMED_CURRENCY;
+}
+
+@Injectable()
+export class PushService {
+  constructor(private readonly signIns: SignInsService) {}
+
+  /** Stores the whole push in one transaction. Results are in the order sent. */
+  push(caller: Caller, recordsByType: Record<string, unknown[]>): Promise<PushAnswer> {
+    const accountId = caller.account.id;
+    const lists = Object.entries(recordsByType);
+    if (lists.reduce((count, [, records]) => count + records.length, 0) > SYNC_LIMITS.records) {
+      throw new Failure('too_large', `Send at most ${SYNC_LIMITS.records} records at once.`);
+    }
+    const arrivals = lists.flatMap(([type, records]) =>
+      records.map((sent) => ({ type, id: idOf(sent), checked: checkRecord(type, sent, accountId) })),
+    );
+    const writes = arrivals.map(({ checked }) => checked).filter((checked) => typeof checked !== 'string');
+
+    return this.signIns.whileOpen(caller, async (work) => {
+      const now = new Date();
+      const currency = await currencyOf(work, accountId, writes);
+      const batch = await RecordBatch.open(work, accountId, writes, now);
+      const results: PushResult[] = [];
+      let allAsSent = true;
+      for (const { type, id, checked } of arrivals) {
+        const write =
+          typeof checked === 'string' || batch.firstOutcomeOf(checked)
+            ? checked
+            : (totalsFault(checked, currency) ?? checked);
+        if (typeof write === 'string') {
+          results.push({ id, type, outcome: 'refused', message: write });
+          allAsSent = false;
+          continue;
+        }
+        const { outcome, asSent } = await settleWrite(batch, write, now);
+        results.push({ id, type, ...RESULTS[outcome] });
+        allAsSent &&= asSent;
+        if (batch.isFull) await batch.saveRecords();
+      }
+      const stamps = await batch.close();
+      return { results, stamps: allAsSent ? stamps : undefined };
+    });
+  }
+}

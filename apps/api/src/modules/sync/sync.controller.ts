@@ -1,0 +1,64 @@
+import { pullAnswerSchema, type PushAnswer, pushAnswerSchema, SYNC_LIMITS } from '@baker/domain';
+import { Body, Controller, Get, Header, HttpCode, HttpStatus, Post, Query, UseGuards } from '@nestjs/common';
+import { ApiBearerAuth, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import { z } from 'zod';
+import { MayFailWith } from '../../common/http/api-reference';
+import { BodyLimit } from '../../common/http/json-body';
+import { Admitted, BearerGuard } from '../auth/bearer.guard';
+import type { Caller } from '../auth/sign-ins.service';
+import { PullService } from './pull.service';
+import { PushService } from './push.service';
+
+const NOT_A_STAMP = '"since" must be 0, or the "until" of an earlier answer.';
+const NOT_RECORDS = '"records" must hold a list of records for each type.';
+
+const pullQuerySchema = z.object({
+  since: z
+    .string(NOT_A_STAMP)
+    .regex(/^\d{1,16}$/, NOT_A_STAMP)
+    .default('0')
+    .transform(Number)
+    .pipe(z.int(NOT_A_STAMP)),
+});
+
+// Each record is checked by itself later, so that a bad one blocks no other.
+const pushSchema = z.object({
+  records: z.record(z.string().max(100), z.array(z.unknown(), NOT_RECORDS), NOT_RECORDS),
+});
+
+const pageSchema = pullAnswerSchema.extend({ records: pushSchema.shape.records });
+
+@Controller('sync')
+@UseGuards(BearerGuard)
+@ApiBearerAuth()
+export class SyncController {
+  constructor(
+    private readonly pulls: PullService,
+    private readonly pushes: PushService,
+  ) {}
+
+  @Get()
+  @Header('Content-Type', 'application/json')
+  @ApiOperation({ summary: 'Pull a page of the records that changed after a stamp' })
+  @ApiOkResponse({ standardSchema: pageSchema })
+  @MayFailWith('invalid_request', 'invalid_token')
+  pull(
+    @Admitted() caller: Caller,
+    @Query({ schema: pullQuerySchema }) { since }: z.infer<typeof pullQuerySchema>,
+  ): Promise<string> {
+    return this.pulls.pageAfter(caller, since);
+  }
+
+  @Post()
+  @HttpCode(HttpStatus.OK)
+  @BodyLimit(SYNC_LIMITS.pushBytes)
+  @ApiOperation({ summary: 'Push changed records' })
+  @ApiOkResponse({ standardSchema: pushAnswerSchema })
+  @MayFailWith('invalid_request', 'invalid_token', 'too_large')
+  push(
+    @Admitted() caller: Caller,
+    @Body({ schema: pushSchema }) { records }: z.infer<typeof pushSchema>,
+  ): Promise<PushAnswer> {
+    return this.pushes.push(caller, records);
+  }
+}
