@@ -14,12 +14,14 @@ interface Props<Typed extends FieldValues, Values> {
   saveLabel?: string;
   /** Sits in the pill before the save button. */
   summary?: ReactNode;
+  /** The summary needs most of the pill, so the button shows only the word Save. */
+  wideSummary?: boolean;
   onSave: (values: Values) => Promise<unknown>;
   children: ReactNode;
 }
 
 export function FormScreen<Typed extends FieldValues, Values>(props: Props<Typed, Values>): ReactElement {
-  const { form, saving, saveLabel = 'Save', summary, onSave, ...screen } = props;
+  const { form, saving, saveLabel = 'Save', summary, wideSummary, onSave, ...screen } = props;
   return (
     <FormProvider {...form}>
       <Screen
@@ -28,7 +30,13 @@ export function FormScreen<Typed extends FieldValues, Values>(props: Props<Typed
         actions={
           <>
             {summary}
-            <Button grow label={saveLabel} busy={saving.busy} onPress={() => saving.submit(onSave)} />
+            <Button
+              grow={!wideSummary}
+              label={wideSummary ? 'Save' : saveLabel}
+              spoken={saveLabel}
+              busy={saving.busy}
+              onPress={() => saving.submit(onSave)}
+            />
           </>
         }
       />
