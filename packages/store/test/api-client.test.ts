@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { ApiError, createApiClient } from '../src';
-import { ACCOUNT_ID } from './phone';
+import { ACCOUNT_ID, CLIENT_ID } from './phone';
 
 const account = { id: ACCOUNT_ID, email: 'ada@example.com' };
 const SIGN_IN = { accessToken: 'access-1', refreshToken: 'refresh-1', account, series: '' };
@@ -18,28 +18,64 @@ async function serve(routes, timeoutMs?: number) {
   const requests: string[] = [];
   const server = createServer(async (request, response) => {
     requests.push(`${request.url} ${request.headers.authorization ?? (await text(request))}`);
-    routes[request.url](response);
+    routes[request.url](response, request);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
-  return { api: createApiClient(`http://127.0.0.1:${server.address().port}`, timeoutMs), requests };
+  const api = createApiClient(`http://127.0.0.1:${server.address().port}`, timeoutMs);
+  const session = { signIn: SIGN_IN };
+  const calls = api.signedIn({
+    current: () => session.signIn,
+    replace: async (signIn) => void (session.signIn = signIn),
+    end: async () => void (session.signIn = undefined),
+  });
+  return { api, calls, session, requests };
 }
 
-test('a sign-in that the server knows is kept without a refresh', async () => {
-  const { api, requests } = await serve({ '/account': json(200, account) });
-  expect(await api.confirm(SIGN_IN)).toEqual(SIGN_IN);
-  expect(requests).toEqual(['/account Bearer access-1']);
-});
+const SERIES = '/account/series';
+const onlyWhenRefreshed = (response, request) =>
+  (request.headers.authorization === 'Bearer access-2' ? json(200, { series: '' }) : unauthorised)(response);
 
-test('an expired token is refreshed once, however many ask at the same time', async () => {
-  const { api, requests } = await serve({ '/account': unauthorised, '/auth/refresh': json(200, REFRESHED) });
-  expect(await Promise.all([api.confirm(SIGN_IN), api.confirm(SIGN_IN)])).toEqual([REFRESHED, REFRESHED]);
-  expect(requests).toEqual(['/account Bearer access-1', '/auth/refresh {"refreshToken":"refresh-1"}']);
+test('an expired token is refreshed once, however many calls meet it', async () => {
+  const { calls, session, requests } = await serve({
+    [SERIES]: onlyWhenRefreshed,
+    '/auth/refresh': json(200, REFRESHED),
+  });
+  await Promise.all([calls.takeOverSeries(), calls.takeOverSeries()]);
+  expect(session.signIn).toEqual(REFRESHED);
+  expect(requests.filter((request) => request.startsWith('/auth'))).toEqual([
+    '/auth/refresh {"refreshToken":"refresh-1"}',
+  ]);
 });
 
 test("the API's own 401 to a refresh ends the sign-in", async () => {
-  const { api } = await serve({ '/account': unauthorised, '/auth/refresh': unauthorised });
-  expect(await api.confirm(SIGN_IN)).toBeNull();
+  const { calls, session } = await serve({ [SERIES]: unauthorised, '/auth/refresh': unauthorised });
+  await expect(calls.takeOverSeries()).rejects.toThrow('Sign in again.');
+  expect(session.signIn).toBeUndefined();
+});
+
+test("work left over from one baker never goes out with the next one's token", async () => {
+  const { calls, session, requests } = await serve({});
+  session.signIn = { ...REFRESHED, account: { id: CLIENT_ID, email: 'bo@example.com' } };
+  await expect(calls.push('{"records":{}}')).rejects.toThrow('signed out');
+  expect(requests).toEqual([]);
+});
+
+test('a refresh that returns after a sign-out signs nobody back in', async () => {
+  const signOutThenAnswer = (response) => {
+    session.signIn = undefined;
+    json(200, REFRESHED)(response);
+  };
+  const { calls, session } = await serve({ [SERIES]: unauthorised, '/auth/refresh': signOutThenAnswer });
+  await expect(calls.takeOverSeries()).rejects.toThrow('signed out');
+  expect(session.signIn).toBeUndefined();
+});
+
+test("a Wi-Fi portal's page is not taken for a photo, or for a deleted account", async () => {
+  const portal = answer(200, 'text/html', '<h1>Hotel Wi-Fi</h1>');
+  const { calls } = await serve({ '/media/key': portal, '/account': portal });
+  await expect(calls.download('key')).rejects.toThrow('unexpected answer (200)');
+  await expect(calls.deleteAccount('lemon drizzle')).rejects.toThrow('unexpected answer (200)');
 });
 
 const stall = (response) => response.writeHead(401, { 'content-type': 'application/json' }).write('{');
@@ -55,18 +91,20 @@ test.each([
   ['silence', () => undefined, 'took too long', 200],
   ['an answer that stalls', stall, 'took too long', 200],
 ])('%s never ends a sign-in', async (_, trouble, message, timeoutMs = 5000) => {
-  for (const routes of [{ '/account': trouble }, { '/account': unauthorised, '/auth/refresh': trouble }]) {
-    const { api } = await serve(routes, timeoutMs);
-    await expect(api.confirm(SIGN_IN)).rejects.toThrow(message);
+  for (const routes of [{ [SERIES]: trouble }, { [SERIES]: unauthorised, '/auth/refresh': trouble }]) {
+    const { calls, session } = await serve(routes, timeoutMs);
+    await expect(calls.takeOverSeries()).rejects.toThrow(message);
+    expect(session.signIn).toBe(SIGN_IN);
   }
 });
 
 test('a refresh that failed can be tried again', async () => {
-  const routes = { '/account': unauthorised, '/auth/refresh': answer(503, 'text/plain', 'Restarting') };
-  const { api } = await serve(routes);
-  await expect(api.confirm(SIGN_IN)).rejects.toThrow(ApiError);
+  const routes = { [SERIES]: onlyWhenRefreshed, '/auth/refresh': answer(503, 'text/plain', 'Restarting') };
+  const { calls, session } = await serve(routes);
+  await expect(calls.takeOverSeries()).rejects.toThrow(ApiError);
   routes['/auth/refresh'] = json(200, REFRESHED);
-  expect(await api.confirm(SIGN_IN)).toEqual(REFRESHED);
+  await calls.takeOverSeries();
+  expect(session.signIn).toEqual(REFRESHED);
 });
 
 test("a wrong password gives the API's message and status", async () => {

@@ -1,0 +1,61 @@
+// A phone without its screens: the real store on real SQLite, and the real API client.
+import { type ApiClient, openStore, syncRecords } from '@baker/store';
+import { randomUUID } from 'node:crypto';
+import { openNodeFile } from '../../../../packages/store/test/node-file';
+
+export function keeperOf(first) {
+  let signIn = first;
+  return {
+    current: () => signIn,
+    replace: async (next) => void (signIn = next),
+    end: async () => void (signIn = undefined),
+  };
+}
+
+export async function openDevice(
+  client: ApiClient,
+  signIn,
+  { skewMs = 0, newId = randomUUID, path = ':memory:' } = {},
+) {
+  const keeper = keeperOf(signIn);
+  const open = async (source) => {
+    const file = openNodeFile(source);
+    const store = await openStore({
+      file,
+      newId,
+      accountId: signIn.account.id,
+      series: () => keeper.current().series,
+      clock: () => new Date(Date.now() + skewMs),
+    });
+    return { store, sqlite: file.sqlite, api: client.signedIn(keeper) };
+  };
+
+  const device = {
+    ...(await open(path)),
+    keeper,
+    run: (name, input?) => device.store.run(name, input),
+    query: (name, ...input) => device.store.query(name, ...input),
+    sync: () => syncRecords(device.store, device.api),
+    rows: (statement: string, ...parameters) => device.sqlite.prepare(statement).all(parameters),
+    /** Keeps only what is committed, as when the app is killed. */
+    async restart() {
+      await device.store.close();
+      Object.assign(device, await open(path));
+    },
+  };
+  return device;
+}
+
+export type Device = Awaited<ReturnType<typeof openDevice>>;
+
+/** All that two phones must agree on once they have synced. */
+export function booksOf(device: Device) {
+  return {
+    records: device.rows(
+      'select type, id, body, name, parentId, writeId, syncState from records order by type, id',
+    ),
+    documentFigures: device.rows('select * from documentFigures order by id'),
+    takings: device.rows('select * from takings order by entryId'),
+    stockLevels: device.rows('select * from stockLevels order by id'),
+  };
+}

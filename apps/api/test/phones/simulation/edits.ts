@@ -1,0 +1,57 @@
+import { dayOf } from '@baker/domain';
+import { BUSINESS, draftOf } from '../../../../../packages/store/test/phone';
+import type { Device } from '../device';
+import type { Chance } from './chance';
+
+/** One thing that a baker might do, as a command. Few records, so that phones often pick the same one. */
+export function randomEdit(device: Device, chance: Chance): [string, unknown] | undefined {
+  const any = (type: string, where = 'true') => {
+    const row = chance.pick(
+      device.rows(`select body from records where type = ? and ${where} order by id limit 3`, type),
+    );
+    return row && JSON.parse(row.body);
+  };
+  const word = () => `Word ${chance.below(1e6)}`;
+  const lines = () => [
+    { id: chance.id(), description: word(), quantity: '1', unitPrice: `${50 + chance.below(100)}.00` },
+  ];
+  const client = any('clients');
+  const document = any('documents');
+  const quote = any('documents', "body ->> 'kind' = 'quote'");
+  const entry = any('payments');
+  const item = any('stockItems');
+  const conflict = any('conflicts', 'deletedAt is null');
+  const paidOn = dayOf(new Date(Date.now() - 10 * 86_400_000));
+  const handover = { id: chance.id(), amount: 100 * (1 + chance.below(60)), paidOn, method: 'cash' };
+  const newDocument = (kind) => ({
+    draft: draftOf('0', { id: chance.id(), kind, clientId: client.id, lines: lines() }),
+  });
+  const stockItem = {
+    id: item?.id ?? chance.id(),
+    name: word(),
+    kind: 'ingredient',
+    unit: 'g',
+    packSize: '1000',
+  };
+
+  return chance.pick(
+    [
+      ['saveClient', { id: chance.id(), name: word() }],
+      client && ['saveClient', { id: client.id, name: word() }],
+      client && ['saveClient', { id: client.id, name: client.name, notes: word() }],
+      client && ['deleteClient', client.id],
+      client && ['saveDocument', newDocument('invoice')],
+      client && ['saveDocument', newDocument('quote')],
+      document && ['saveDocument', { draft: { ...document, lines: lines() } }],
+      document && ['deleteDocument', document.id],
+      document && ['changeLedger', { documentId: document.id, action: { do: 'pay', ...handover } }],
+      entry && ['changeLedger', { documentId: entry.documentId, action: { do: 'remove', id: entry.id } }],
+      quote && ['stepDocument', { id: quote.id, step: 'accept' }],
+      quote && ['convertQuote', quote.id],
+      ['saveStockItem', { item: stockItem, onHand: String(chance.below(900)) }],
+      ['saveBusiness', { ...BUSINESS, name: word() }],
+      conflict && ['restoreConflict', conflict.id],
+      conflict && ['dismissConflict', conflict.id],
+    ].filter(Boolean),
+  );
+}
