@@ -11,7 +11,7 @@ import { DOCUMENT_SCREENS, DocumentsScreen } from '@/features/documents';
 import { HomeScreen } from '@/features/home';
 import { INSIGHT_SCREENS } from '@/features/insights';
 import { MoreScreen } from '@/features/more';
-import { ORDER_SCREENS } from '@/features/orders';
+import { ORDER_SCREENS, OrdersScreen } from '@/features/orders';
 import { PAYMENT_SCREENS } from '@/features/payments';
 import { SETTINGS_SCREENS } from '@/features/settings';
 import { SHOPPING_SCREENS } from '@/features/shopping';
@@ -43,7 +43,9 @@ const LINKING: LinkingOptions<Routes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '', Invoices: 'invoices', Costing: 'costing', More: 'more' } },
+      Tabs: {
+        screens: { Home: '', Orders: 'orders', Invoices: 'invoices', Costing: 'costing', More: 'more' },
+      },
       ...Object.fromEntries(SCREENS.map(([name, { path }]) => [name, path])),
     },
   },
@@ -61,6 +63,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Invoices" component={DocumentsScreen} />
       <Tab.Screen name="Costing" component={CostingScreen} />
       <Tab.Screen name="More" component={MoreScreen} />

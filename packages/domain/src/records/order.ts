@@ -9,7 +9,7 @@ export const orderItemSchema = z.object({
   quantity: field.positiveQuantity,
   /** What one sold for, and what it cost to make, when the item was added. */
   unitPrice: field.money.optional(),
-  unitCost: field.money.optional(),
+  unitCost: field.price.optional(),
 });
 export type OrderItem = z.infer<typeof orderItemSchema>;
 

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { countOf, dotted } from '@/components/words';
 
 export interface Tile {
-  opens: 'owed' | 'payments' | 'quotes' | 'lowStock';
+  opens: 'today' | 'upcoming' | 'owed' | 'payments' | 'quotes' | 'clients' | 'lowStock';
   icon: IconName;
   label: string;
   value: string;
@@ -17,9 +17,26 @@ export function greeting(hour: number): string {
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export function tiles(dashboard: Dashboard, lowStock: number, { money }: Formatter): Tile[] {
-  const { pending, overdue, openQuotes, revenueThisMonth, tipsThisMonth } = dashboard;
+export function tiles(dashboard: Dashboard, { money }: Formatter): Tile[] {
+  const { pending, overdue, openQuotes, revenueThisMonth, tipsThisMonth, lowStock } = dashboard;
+  const { dueToday, leftToday, upcoming, activeClients } = dashboard;
   return [
+    {
+      opens: 'today',
+      icon: 'today-outline',
+      label: 'Today’s orders',
+      value: String(dueToday),
+      detail: dueToday === 0 ? 'Nothing due' : leftToday === 0 ? 'All delivered' : `${leftToday} to go`,
+      needsAttention: false,
+    },
+    {
+      opens: 'upcoming',
+      icon: 'bicycle-outline',
+      label: 'Upcoming deliveries',
+      value: String(upcoming),
+      detail: 'In the next 7 days',
+      needsAttention: false,
+    },
     {
       opens: 'owed',
       icon: 'hourglass-outline',
@@ -37,11 +54,11 @@ export function tiles(dashboard: Dashboard, lowStock: number, { money }: Formatt
       needsAttention: false,
     },
     {
-      opens: 'quotes',
-      icon: 'pricetag-outline',
-      label: 'Open quotes',
-      value: money(openQuotes.amount),
-      detail: countOf(openQuotes.count, 'quote'),
+      opens: 'clients',
+      icon: 'people-outline',
+      label: 'Active clients',
+      value: String(activeClients),
+      detail: 'In the last 90 days',
       needsAttention: false,
     },
     {
@@ -51,6 +68,14 @@ export function tiles(dashboard: Dashboard, lowStock: number, { money }: Formatt
       value: String(lowStock),
       detail: lowStock > 0 ? 'Time to shop' : 'Nothing to buy',
       needsAttention: lowStock > 0,
+    },
+    {
+      opens: 'quotes',
+      icon: 'pricetag-outline',
+      label: 'Open quotes',
+      value: money(openQuotes.amount),
+      detail: countOf(openQuotes.count, 'quote'),
+      needsAttention: false,
     },
   ];
 }

@@ -1,2 +1,3 @@
 export { OrderCard, OrderLine } from './components/OrderCard';
+export { OrdersScreen } from './OrdersScreen';
 export { ORDER_SCREENS } from './screens';

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CardButton } from '@/components/Card';
+import { IconBadge } from '@/components/Icon';
+import { Row, Stack } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { useGo } from '@/navigation/routes';
+import { space, typeScale } from '@/theme';
+import type { Tile } from './home-view';
+
+// A digit of Rubik is about this share of its size wide.
+const FIGURE_WIDTH = typeScale.figure.fontSize * 0.6;
+
+function FigureTile({ tile, minWidth }: { tile: Tile; minWidth: number }): ReactElement {
+  const go = useGo();
+  const open: Record<Tile['opens'], () => void> = {
+    today: () => go.navigate('Tabs', { screen: 'Orders', params: { filter: 'today' } }),
+    upcoming: () => go.navigate('Tabs', { screen: 'Orders', params: { filter: 'upcoming' } }),
+    clients: () => go.navigate('Clients', { filter: 'active' }),
+    owed: () => go.navigate('Owed'),
+    payments: () => go.navigate('Payments'),
+    quotes: () => go.navigate('Tabs', { screen: 'Invoices', params: { kind: 'quote' } }),
+    lowStock: () => go.navigate('Tabs', { screen: 'Costing', params: { list: 'stock', filter: 'low' } }),
+  };
+  return (
+    <View style={[styles.tile, { minWidth }]}>
+      <CardButton testID={`tile-${tile.opens}`} onPress={open[tile.opens]}>
+        <IconBadge name={tile.icon} tone={tile.needsAttention ? 'bad' : 'accent'} />
+        <Stack gap="none">
+          <Text type="tag" tone="second">
+            {tile.label}
+          </Text>
+          <Text figures type="figure">
+            {tile.value}
+          </Text>
+          <Text type="caption" tone={tile.needsAttention ? 'bad' : 'muted'}>
+            {tile.detail}
+          </Text>
+        </Stack>
+      </CardButton>
+    </View>
+  );
+}
+
+/** Two to a row, unless a long amount or large text needs the whole width. */
+export function TileGrid({ shown }: { shown: Tile[] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const longest = Math.max(...shown.map(({ value }) => value.length));
+  const minWidth = Math.min(longest * FIGURE_WIDTH * fontScale + space.xxl, width - space.xxl);
+  return (
+    <Row style={styles.grid}>
+      {shown.map((tile) => (
+        <FigureTile key={tile.opens} tile={tile} minWidth={minWidth} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexWrap: 'wrap', alignItems: 'stretch' },
+  tile: { flexGrow: 1, flexBasis: '40%' },
+});

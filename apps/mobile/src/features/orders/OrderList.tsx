@@ -1,0 +1,50 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
+import { Choices } from '@/components/Choices';
+import { NoMatches, NothingHere } from '@/components/NothingHere';
+import { SearchBox } from '@/components/SearchBox';
+import { usePagedRead } from '@/data/store';
+import { useToday } from '@/data/today';
+import { OrderCard } from './components/OrderCard';
+import { filtersAround } from './filters';
+
+interface Props {
+  header: ReactNode;
+  filter: string | undefined;
+  onFilter: (filter: string) => void;
+  onCreate: () => void;
+}
+
+export function OrderList({ header, filter, onFilter, onCreate }: Props): ReactElement {
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const { chosen, offered } = filtersAround(filter);
+  return (
+    <CardList
+      query={usePagedRead('orders', { search, ...chosen.narrow(today) })}
+      keyOf={({ order }) => order.id}
+      header={
+        <>
+          {header}
+          <SearchBox label="Search by client or title" value={search} onChange={setSearch} />
+          <Choices look="chips" label="Stage" choices={offered} value={chosen.value} onChange={onFilter} />
+        </>
+      }
+      render={(row) => <OrderCard row={row} />}
+      empty={
+        search === '' && chosen.value === 'all' ? (
+          <NothingHere
+            icon="calendar-outline"
+            title="No orders yet"
+            message="Follow each one from the first enquiry to the door."
+          >
+            <Button label="Add your first order" onPress={onCreate} />
+          </NothingHere>
+        ) : (
+          <NoMatches />
+        )
+      }
+    />
+  );
+}

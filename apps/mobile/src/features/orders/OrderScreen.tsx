@@ -1,0 +1,69 @@
+import { orderTitle } from '@baker/domain';
+import type { OrderDetail } from '@baker/store';
+import type { ReactElement } from 'react';
+import { RoundButton } from '@/components/Button';
+import { NothingHere } from '@/components/NothingHere';
+import { openSheet } from '@/components/overlays';
+import { Screen, ScreenOf } from '@/components/Screen';
+import { Sheet, SheetLinks } from '@/components/Sheet';
+import { useRead } from '@/data/store';
+import { type RouteProps, useGo } from '@/navigation/routes';
+import { BillingCard } from './components/BillingCard';
+import { ItemsCard, ParticularsCard } from './components/DetailCards';
+import { StageActions } from './components/StageActions';
+import { StageCard } from './components/StageCard';
+import { useOrderActions } from './useOrderActions';
+
+function OrderCards({ detail }: { detail: OrderDetail }): ReactElement {
+  const go = useGo();
+  const { order } = detail;
+  const { move, menu } = useOrderActions(detail);
+  const titles = { title: orderTitle(order), subtitle: detail.clientName };
+  const openMenu = (): void =>
+    openSheet(
+      <Sheet {...titles}>
+        <SheetLinks links={menu} />
+      </Sheet>,
+    );
+  return (
+    <Screen
+      {...titles}
+      tools={
+        <>
+          <RoundButton
+            label="Edit order"
+            icon="create-outline"
+            onPress={() => go.navigate('OrderForm', { id: order.id })}
+          />
+          <RoundButton label="More actions" icon="ellipsis-horizontal" onPress={openMenu} />
+        </>
+      }
+      actions={<StageActions stage={order.stage} onMove={move} />}
+    >
+      <StageCard order={order} />
+      <BillingCard detail={detail} />
+      {order.items.length > 0 && <ItemsCard items={order.items} />}
+      <ParticularsCard row={detail} />
+    </Screen>
+  );
+}
+
+export function OrderScreen({ route }: RouteProps<'Order'>): ReactElement {
+  return (
+    <ScreenOf title="Opening" query={useRead('order', route.params.id)}>
+      {(detail) =>
+        detail ? (
+          <OrderCards detail={detail} />
+        ) : (
+          <Screen title="Not found">
+            <NothingHere
+              icon="calendar-outline"
+              title="This order is not here"
+              message="It has been deleted, or has not reached this phone yet."
+            />
+          </Screen>
+        )
+      }
+    </ScreenOf>
+  );
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { dayAndTimeOf } from '@baker/domain';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { eventually, launch, openBooks, tap } from '../../../../test/phone';
+
+test('the phone’s time picker changes an order’s time and keeps its day', async () => {
+  const books = await openBooks();
+  const [id, clientId, now] = [randomUUID(), randomUUID(), new Date()];
+  await books.run('saveClient', { id: clientId, name: 'Tom' });
+  const order = { id, clientId, title: 'Brownies', fulfilment: 'pickup', price: '20', items: [] };
+  await books.run('saveOrder', { ...order, dueAt: now.toISOString() });
+  await launch();
+
+  await tap(/Brownies/);
+  await tap('Edit order');
+  await tap(/^Time: /);
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.calls[0][0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  expect([picker.mode, dayAndTimeOf(picker.value).time]).toEqual(['time', dayAndTimeOf(now).time]);
+  await act(async () => picker.onValueChange({}, new Date('2020-06-01T16:45')));
+  fireEvent.press(screen.getByLabelText('Save order', { includeHiddenElements: true }));
+
+  await eventually(async () => {
+    const saved = await books.query('order', id);
+    expect(dayAndTimeOf(saved.order.dueAt)).toEqual({ day: dayAndTimeOf(now).day, time: '16:45' });
+  });
+});

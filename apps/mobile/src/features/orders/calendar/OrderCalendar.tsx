@@ -1,0 +1,47 @@
+import type { Day } from '@baker/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
+import { Stack } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/data/business';
+import { usePagedRead } from '@/data/store';
+import { OrderCard } from '../components/OrderCard';
+import { MonthGrid } from './MonthGrid';
+import { TodayStrip } from './TodayStrip';
+
+interface Props {
+  header: ReactNode;
+  day: Day;
+  onDay: (day: Day) => void;
+  onCreate: () => void;
+}
+
+export function OrderCalendar({ header, day, onDay, onCreate }: Props): ReactElement {
+  const format = useFormat();
+  return (
+    <CardList
+      query={usePagedRead('orders', { due: { from: day, to: day } })}
+      keyOf={({ order }) => order.id}
+      header={
+        <>
+          {header}
+          <TodayStrip />
+          <MonthGrid day={day} onDay={onDay} />
+          <Text type="heading" role="heading" aria-level={2}>
+            {format.weekday(day)}
+          </Text>
+        </>
+      }
+      render={(row) => <OrderCard row={row} />}
+      empty={
+        <Stack gap="none">
+          <Text tone="second" align="center">
+            No orders on this day.
+          </Text>
+          <Button kind="quiet" icon="add" label="Add an order" onPress={onCreate} />
+        </Stack>
+      }
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { type DocumentKind, STATUS_NAMES, standingDocument } from '@baker/domain';
+import type { DocumentRow, OrderDetail } from '@baker/store';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FigureStrip } from '@/components/Figures';
+import { LinkRow } from '@/components/LinkRow';
+import { Notice } from '@/components/Notice';
+import { toastDone } from '@/components/toast';
+import { dotted } from '@/components/words';
+import { useFormat } from '@/data/business';
+import { useAttempt } from '@/data/failure';
+import { useRun } from '@/data/store';
+import { openCancel } from '@/features/payments';
+import { ONCE, useGo } from '@/navigation/routes';
+import { newId } from '@/platform/ids';
+import { moneyFigures } from '../order-view';
+
+/** What is paid and owed on an order, its quotes and invoices, and the next one to make. */
+export function BillingCard({ detail }: { detail: OrderDetail }): ReactElement {
+  const go = useGo();
+  const run = useRun();
+  const attempt = useAttempt();
+  const format = useFormat();
+  const { order, documents } = detail;
+  const standing = standingDocument(documents);
+  const isCancelled = order.stage === 'Cancelled';
+
+  const create = (kind: DocumentKind): void =>
+    go.navigate('DocumentForm', { id: newId(), kind, orderId: order.id });
+  // A separate invoice would ask again for the deposit that was paid on the quote.
+  const convert = async (quote: DocumentRow): Promise<void> => {
+    go.navigate('Document', { id: await run('convertQuote', quote.id) }, ONCE);
+    toastDone(`${quote.number} is now an invoice`);
+  };
+
+  return (
+    <Card title="Money" testID="billing-card">
+      <FigureStrip figures={moneyFigures(detail, format)} />
+      {documents.map(({ id, kind, number, status, total, toRefund }) => (
+        <LinkRow
+          key={id}
+          icon={kind === 'quote' ? 'pricetag-outline' : 'document-text-outline'}
+          label={number}
+          detail={dotted(
+            STATUS_NAMES[status],
+            `${format.money(total)} in all`,
+            toRefund > 0 && `${format.money(toRefund)} to refund`,
+          )}
+          onPress={() => go.navigate('Document', { id }, ONCE)}
+        />
+      ))}
+      {isCancelled && standing && (
+        <Notice tone="warning" message={`The order is cancelled, but ${standing.number} still stands.`}>
+          <Button
+            kind="secondary"
+            label={`${standing.kind === 'quote' ? 'Decline' : 'Void'} ${standing.number}`}
+            onPress={() => openCancel(standing.id)}
+          />
+        </Notice>
+      )}
+      {!isCancelled && !standing && (
+        <Button
+          kind="secondary"
+          icon="pricetag-outline"
+          label="Create quote"
+          onPress={() => create('quote')}
+        />
+      )}
+      {!isCancelled && standing?.kind !== 'invoice' && (
+        <Button
+          kind="secondary"
+          icon="document-text-outline"
+          label="Create invoice"
+          onPress={() =>
+            standing?.status === 'accepted' ? attempt(() => convert(standing)) : create('invoice')
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { STAGE_MOVES, type StageMove, standingDocument } from '@baker/domain';
+import type { OrderDetail } from '@baker/store';
+import type { Link } from '@/components/LinkRow';
+import { confirm } from '@/components/overlays';
+import { toastDone } from '@/components/toast';
+import { useAttempt } from '@/data/failure';
+import { useRun } from '@/data/store';
+import { openCancel } from '@/features/payments';
+import { useGo } from '@/navigation/routes';
+
+interface OrderActions {
+  move: (move: StageMove) => void;
+  menu: (Link | false)[];
+}
+
+export function useOrderActions({ order: { id, stage }, documents }: OrderDetail): OrderActions {
+  const go = useGo();
+  const run = useRun();
+  const attempt = useAttempt();
+
+  const cancel = async (): Promise<void> => {
+    const standing = standingDocument(documents);
+    const next = standing
+      ? `Next you choose what happens to ${standing.number}.`
+      : 'You can reopen it later.';
+    const message = `It leaves your calendar. ${next}`;
+    const question = {
+      title: 'Cancel this order?',
+      message,
+      yes: 'Cancel order',
+      no: 'Keep it',
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    if ((await run('moveOrder', { id, from: stage, move: 'cancel' })) !== 'Cancelled')
+      throw new Error('This order has just changed stage on another phone, so it was not cancelled.');
+    if (standing) openCancel(standing.id);
+  };
+  const remove = async (): Promise<void> => {
+    const numbers = documents.map(({ number }) => number).join(' and ');
+    const kept = numbers && ` You keep ${numbers} under Invoices, with any payments and anything still owed.`;
+    const message = `This cannot be undone.${kept}`;
+    if (!(await confirm({ title: 'Delete this order?', message, yes: 'Delete', danger: true }))) return;
+    await run('deleteOrder', id);
+    go.goBack();
+    toastDone('Order deleted');
+  };
+
+  return {
+    move: (move) => attempt(() => run('moveOrder', { id, from: stage, move })),
+    menu: [
+      STAGE_MOVES[stage].cancel !== undefined && {
+        icon: 'ban-outline',
+        label: 'Cancel order',
+        detail: 'It stays in your records',
+        onPress: () => attempt(cancel),
+      },
+      { icon: 'trash-outline', label: 'Delete', danger: true, onPress: () => attempt(remove) },
+    ],
+  };
+}
