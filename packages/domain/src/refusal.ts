@@ -8,6 +8,7 @@ const MESSAGES = {
   'not-positive': () => 'Enter an amount above 0.',
   'whole-units-only': () => 'This currency has no decimals.',
   'future-date': () => 'The date cannot be in the future.',
+  'refund-before-payment': () => 'A refund cannot be dated before the money that it returns was paid.',
   'above-balance': (balance) => `That is more than the balance of ${balance}.`,
   'no-balance': () => 'Nothing is left to pay.',
   'rises-above-balance': (most) => `This payment can be at most ${most}, which clears the balance.`,

@@ -100,5 +100,14 @@ export function modelEntriesAfter(
   { today, step, pairId }: { today: string; step: number; pairId: (refundId: string) => string },
 ) {
   const entries = proposed(ledger, action, today, step, pairId);
-  return entries && modelFigures({ ...ledger, entries }).paid >= 0 ? entries : undefined;
+  if (!entries || modelFigures({ ...ledger, entries }).paid < 0) return undefined;
+
+  const paidBy = (day, among) =>
+    modelFigures({ ...ledger, entries: among.filter((entry) => entry.paidOn <= day) }).paid;
+  const target = ledger.entries.find((entry) => entry.id === action.id);
+  const setsDate = action.do === 'refund' || (action.do === 'correct' && action.paidOn > target.paidOn);
+  const refundsEarly = [...ledger.entries, ...entries].some(
+    ({ paidOn: day }) => paidBy(day, entries) < 0 && paidBy(day, entries) < paidBy(day, ledger.entries),
+  );
+  return setsDate && refundsEarly ? undefined : entries;
 }

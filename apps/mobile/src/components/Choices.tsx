@@ -27,7 +27,11 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
   const { label, choices, value, onChange, look = 'segments' } = props;
   const styles = useStyles();
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, look === 'segments' && styles.track]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, look === 'segments' && styles.track, look === 'tiles' && styles.wrapping]}
+    >
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
@@ -82,8 +86,12 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
+  // A tile too wide for its share takes the next row, so that an amount is never broken.
+  wrapping: { flexWrap: 'wrap' },
   tiles: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
     paddingVertical: space.sm,
     borderRadius: radius.lg,
     borderWidth: 1,

@@ -10,6 +10,8 @@ import { type FieldProps, Labelled } from './Labelled';
 interface Props<Value> extends FieldProps {
   /** For a field that other fields follow. */
   onChosen?: (value: Value, before: Value) => void;
+  /** Why a rule beyond the form's own refuses the value. */
+  problem?: string;
 }
 
 interface ListProps<Value> extends Props<Value> {
@@ -27,6 +29,7 @@ function useChoice<Value extends string>({
   spoken,
   hint,
   onChosen,
+  problem,
 }: Props<Value>): Bound<Value> {
   const { field, fieldState } = useController<Record<string, string>>({ name });
   const value = field.value as Value;
@@ -36,9 +39,10 @@ function useChoice<Value extends string>({
     field.onBlur();
     onChosen?.(chosen, value);
   };
+  const error = fieldState.error?.message ?? problem;
   return {
-    frame: { label, hint, error: fieldState.error?.message },
-    control: { label: spoken ?? label, value, invalid: fieldState.invalid, onChange },
+    frame: { label, hint, error },
+    control: { label: spoken ?? label, value, invalid: error !== undefined, onChange },
   };
 }
 

@@ -126,3 +126,34 @@ test('a payment that cannot rise says what is in its way', () => {
     amount: 90_00,
   });
 });
+
+test('a refund cannot be dated before the money that it returns, nor a payment moved past its refund', () => {
+  const deposit = { do: 'pay', id: 'a', amount: 30_00, paidOn: '2027-03-01' };
+  const ledger = after(INVOICE, deposit, { do: 'pay', id: 'b', amount: 70_00, paidOn: '2027-03-10' });
+  const refund = (amount, paidOn) => ({ do: 'refund', id: 'r', amount, paidOn });
+  expect(refusalOf(ledger, refund(1, '2027-02-28'))?.code).toBe('refund-before-payment');
+  expect(refusalOf(ledger, refund(30_01, '2027-03-09'))?.code).toBe('refund-before-payment');
+  expect(refusalOf(ledger, refund(100_00, '2027-03-10'))).toBeUndefined();
+
+  const refunded = after(ledger, refund(30_00, '2027-03-05'));
+  const moved = (paidOn) => refusalOf(refunded, { ...deposit, do: 'correct', paidOn })?.code;
+  expect([moved('2027-03-05'), moved('2027-03-06')]).toEqual([undefined, 'refund-before-payment']);
+  const earlier = { ...refund(1, '2027-03-02'), id: 'earlier' };
+  expect(refusalOf(refunded, earlier)?.code).toBe('refund-before-payment');
+});
+
+test('a refund whose earlier payment was removed is listed after the payment that now covers it', () => {
+  const ledger = after(
+    INVOICE,
+    { do: 'pay', id: 'a', amount: 50_00, paidOn: '2027-03-01' },
+    { ...GOODWILL, paidOn: '2027-03-02' },
+    { do: 'pay', id: 'b', amount: 50_00, paidOn: '2027-03-03' },
+    { do: 'remove', id: 'a' },
+  );
+  expect(ledgerLines(ledger).map(({ entry, balanceAfter }) => [entry.kind, balanceAfter])).toEqual([
+    ['payment', 100_00],
+    ['payment', 50_00],
+    ['refund', 80_00],
+    ['writeOff', 50_00],
+  ]);
+});

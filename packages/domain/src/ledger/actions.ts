@@ -26,7 +26,11 @@ export type LedgerAction =
   | { do: 'writeOff'; id: string; note?: string }
   | { do: 'remove' | 'restore'; id: string };
 
-function checkedDetails(given: Handover & { tip?: Money }, ledger: Ledger, { today }: Moment): EntryDetails {
+export function checkNotFuture(paidOn: Day, { today }: Moment): void {
+  if (paidOn > today) throw new Refusal('future-date');
+}
+
+function checkedDetails(given: Handover & { tip?: Money }, ledger: Ledger, moment: Moment): EntryDetails {
   const { amount, tip = 0, paidOn, method } = given;
   // As it will be stored, so that saving a payment unchanged adds nothing to its history.
   const note = given.note?.trim() || undefined;
@@ -34,7 +38,7 @@ function checkedDetails(given: Handover & { tip?: Money }, ledger: Ledger, { tod
   if ([amount, tip].some((part) => roundMoney(exactMoney(part), ledger.currency) !== part)) {
     throw new Refusal('whole-units-only');
   }
-  if (paidOn > today) throw new Refusal('future-date');
+  checkNotFuture(paidOn, moment);
   return { amount: moneyText(amount), tip: tip > 0 ? moneyText(tip) : undefined, paidOn, method, note };
 }
 
@@ -59,6 +63,18 @@ function keepingRefundsCovered(ledger: Ledger, changed: Entry[]): Entry[] {
   // Two phones can over-refund between them. A change that mends that must stay possible.
   if (paid < 0 && paid < ledgerFigures(ledger).paid) throw new Refusal('refunds-exceed-payments', refunds);
   return changed;
+}
+
+function paidBy(day: Day, ledger: Ledger): Money {
+  return ledgerFigures({ ...ledger, entries: ledger.entries.filter(({ paidOn }) => paidOn <= day) }).paid;
+}
+
+/** Today is not checked, so that a payment dated tomorrow by a phone further east can be refunded now. */
+function checkRefundsFollowPayments(ledger: Ledger, changed: Entry[], { today }: Moment): void {
+  const after = withEntries(ledger, changed);
+  const fallsShort = ({ paidOn }: Entry): boolean =>
+    paidOn < today && paidBy(paidOn, after) < Math.min(paidBy(paidOn, ledger), 0);
+  if ([...ledger.entries, ...changed].some(fallsShort)) throw new Refusal('refund-before-payment');
 }
 
 function pay(ledger: Ledger, payment: Handover & { tip?: Money }, moment: Moment): Entry[] {
@@ -89,7 +105,9 @@ function correct(ledger: Ledger, payment: Handover & { tip?: Money }, moment: Mo
     ...entry.history,
     { change: 'corrected', at: moment.now, before, after },
   ];
-  return keepingRefundsCovered(ledger, [{ ...entry, ...after, history }]);
+  const changed = keepingRefundsCovered(ledger, [{ ...entry, ...after, history }]);
+  if (after.paidOn > paidOn) checkRefundsFollowPayments(ledger, changed, moment);
+  return changed;
 }
 
 function refund(ledger: Ledger, given: Handover & { goodwill?: boolean }, moment: Moment): Entry[] {
@@ -97,6 +115,7 @@ function refund(ledger: Ledger, given: Handover & { goodwill?: boolean }, moment
   const { paid, toRefund } = ledgerFigures(ledger);
   if (given.amount > paid) throw new Refusal('above-paid', Math.max(paid, 0));
   const entry = newEntry(given.id, 'refund', details, ledger, moment);
+  checkRefundsFollowPayments(ledger, [entry], moment);
   // Handing back an overpayment forgives nothing, so only the rest is written off.
   const forgiven = given.goodwill && !ledger.cancelled ? given.amount - toRefund : 0;
   if (forgiven <= 0) return [entry];

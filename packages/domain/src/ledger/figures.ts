@@ -79,9 +79,26 @@ function sortKey(entry: Entry): string {
   return `${entry.paidOn} ${entry.createdAt} ${entry.refundId ?? entry.id} ${entry.kind}`;
 }
 
-/** Every entry in date order, removed ones too, with the figures after it. */
+/** By date, but a refund waits for the payments that cover it: an earlier one may since have been removed. */
+function inOrder(entries: readonly Entry[]): Entry[] {
+  const waiting = [...entries].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+  const ordered: Entry[] = [];
+  let paid = 0;
+  const paidAfter = (entry: Entry): Money =>
+    counts(entry) && entry.kind !== 'writeOff' ? paid + signedAmount(entry) : paid;
+  const canFollow = (entry: Entry): boolean =>
+    paidAfter(entry) >= 0 && !waiting.some(({ id }) => id === entry.refundId);
+  for (let next = waiting.find(canFollow); next; next = waiting.find(canFollow)) {
+    paid = paidAfter(next);
+    ordered.push(...waiting.splice(waiting.indexOf(next), 1));
+  }
+  // Two phones can refund more than was paid between them.
+  return [...ordered, ...waiting];
+}
+
+/** Every entry in order, removed ones too, with the figures after it. */
 export function ledgerLines(ledger: Ledger): LedgerLine[] {
-  const entries = [...ledger.entries].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+  const entries = inOrder(ledger.entries);
   let paid = 0;
   let writtenOff = 0;
   return entries.map((entry) => {

@@ -1,6 +1,7 @@
 import {
   checkNotConverted,
   entriesFor,
+  type Entry,
   type Handover,
   type LedgerAction,
   Refusal,
@@ -39,11 +40,7 @@ export async function cancelDocument(
   await writeStep(context, statement, 'cancel');
 }
 
-/** One amount over a client's open invoices, earliest due first, as one payment on each. */
-export async function spreadPayment(
-  context: CommandContext,
-  { clientId, payment }: { clientId: string; payment: Handover },
-): Promise<void> {
+async function sharesRecorded(context: CommandContext, clientId: string, spreadId: string): Promise<Entry[]> {
   const theirs = await context.db
     .selectFrom('documentFigures')
     .select('id')
@@ -54,7 +51,15 @@ export async function spreadPayment(
     'payments',
     theirs.map(({ id }) => id),
   );
-  if (entries.some((entry) => entry.id === spreadShareId(payment.id, entry.documentId))) return;
+  return entries.filter((entry) => entry.id === spreadShareId(spreadId, entry.documentId));
+}
+
+/** One amount over a client's open invoices, earliest due first, as one payment on each. */
+export async function spreadPayment(
+  context: CommandContext,
+  { clientId, payment }: { clientId: string; payment: Handover },
+): Promise<void> {
+  if ((await sharesRecorded(context, clientId, payment.id)).length > 0) return;
 
   const invoices = await openInvoices(context, { clientId });
   const shares = spreadShares(
@@ -66,5 +71,15 @@ export async function spreadPayment(
     if (amount === 0) continue;
     const action: LedgerAction = { ...payment, do: 'pay', id: spreadShareId(payment.id, documentId), amount };
     await changeLedger(context, { documentId, action });
+  }
+}
+
+/** Removes every share of a spread payment, or none if one of them cannot go. */
+export async function removeSpreadPayment(
+  context: CommandContext,
+  { clientId, spreadId }: { clientId: string; spreadId: string },
+): Promise<void> {
+  for (const { id, documentId } of await sharesRecorded(context, clientId, spreadId)) {
+    await changeLedger(context, { documentId, action: { do: 'remove', id } });
   }
 }

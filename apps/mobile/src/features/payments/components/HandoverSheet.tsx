@@ -1,5 +1,5 @@
-import { METHOD_NAMES, PAYMENT_METHODS, type Refusal } from '@baker/domain';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { METHOD_NAMES, PAYMENT_METHODS, type Refusal, type RefusalCode } from '@baker/domain';
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Pair } from '@/components/layout';
@@ -12,12 +12,14 @@ import { MoneyEntry, TextEntry } from '@/forms/TextEntry';
 import type { HandoverForm } from '../useHandover';
 
 const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: METHOD_NAMES[value] }));
+const ABOUT_THE_DATE: RefusalCode[] = ['future-date', 'refund-before-payment'];
+const DateProblem = createContext<string | undefined>(undefined);
 
 interface Props {
   title: string;
   subtitle: string;
   handover: HandoverForm;
-  /** The fields that decide the amount. A refusal shows straight under them. */
+  /** The fields that decide the amount. A refusal of it shows straight under them. */
   lead: ReactNode;
   /** Why what is typed would be refused. */
   refusal: Refusal | undefined;
@@ -36,6 +38,7 @@ export function HandoverSheet(props: Props): ReactElement {
     props;
   const format = useFormat();
   const problem = refusal?.describe(format.money);
+  const isAboutDate = ABOUT_THE_DATE.some((code) => code === refusal?.code);
   return (
     <FormProvider {...handover.form}>
       <Sheet
@@ -56,12 +59,12 @@ export function HandoverSheet(props: Props): ReactElement {
       >
         {lead}
         {/* An amount that is 0 so far may be on its way to 0.50. */}
-        {problem !== undefined && refusal?.code !== 'not-positive' && (
+        {problem !== undefined && !isAboutDate && refusal?.code !== 'not-positive' && (
           <Notice tone="bad" message={problem}>
             {waysOut}
           </Notice>
         )}
-        {children}
+        <DateProblem value={isAboutDate ? problem : undefined}>{children}</DateProblem>
       </Sheet>
     </FormProvider>
   );
@@ -80,7 +83,7 @@ export function HandoverDetails({
     <>
       <Pair>
         <PickerEntry name="method" label="Method" choices={METHODS} />
-        <DayEntry name="paidOn" label="Date" />
+        <DayEntry name="paidOn" label="Date" problem={use(DateProblem)} />
       </Pair>
       {isOpen ? (
         <>

@@ -1,4 +1,4 @@
-import { type Client, type PaymentMethod, spreadShares, trial } from '@baker/domain';
+import { checkNotFuture, type Client, type PaymentMethod, spreadShares, trial } from '@baker/domain';
 import type { DocumentRow } from '@baker/store';
 import { type ReactElement, useState } from 'react';
 import { AmountRow } from '@/components/AmountRow';
@@ -9,6 +9,7 @@ import { closeSheet } from '@/components/overlays';
 import { Sheet } from '@/components/Sheet';
 import { toastDone } from '@/components/toast';
 import { useFormat } from '@/data/business';
+import { useAttempt } from '@/data/failure';
 import { useRead, useRun } from '@/data/store';
 import { MoneyEntry } from '@/forms/TextEntry';
 import { HandoverDetails, HandoverSheet } from '../components/HandoverSheet';
@@ -25,22 +26,26 @@ function SpreadForm(props: {
   const { client, lastMethod } = props;
   const format = useFormat();
   const run = useRun();
+  const attempt = useAttempt();
   // Held as they were, so that the shares do not jump while the saved sheet slides away.
   const [invoices] = useState(props.invoices);
   const handover = useHandover({ amount: totalOwed(invoices), method: lastMethod });
   const { typed } = handover;
-  const { result, refusal } = trial(typed, ({ amount }) =>
-    spreadShares(
+  const { result, refusal } = trial(typed, ({ amount, paidOn }) => {
+    checkNotFuture(paidOn, handover.moment);
+    return spreadShares(
       amount,
       invoices.map(({ owed }) => owed),
-    ),
-  );
+    );
+  });
   const view = spreadView(invoices, result, format);
 
   const save = async (payment: TippedHandover): Promise<void> => {
     await run('spreadPayment', { clientId: client.id, payment });
     closeSheet();
-    toastDone(`${format.money(payment.amount)} recorded for ${client.name}`);
+    toastDone(`${format.money(payment.amount)} recorded for ${client.name}`, () =>
+      attempt(() => run('removeSpreadPayment', { clientId: client.id, spreadId: payment.id })),
+    );
   };
 
   return (
