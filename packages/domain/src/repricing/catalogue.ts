@@ -6,10 +6,10 @@ import { LIMITS } from '../records/fields';
 import {
   type CostSources,
   isRecipe,
-  kindOf,
+  nameOf,
   type Product,
   productCost,
-  type ProductKind,
+  type ProductName,
   rowWithGap,
   type Shortfall,
   shortfallOf,
@@ -36,10 +36,7 @@ export interface ServingOffer extends Offer {
   belowCost: boolean;
 }
 
-interface Listing {
-  id: string;
-  kind: ProductKind;
-  name: string;
+interface Listing extends ProductName {
   servings?: number;
 }
 
@@ -79,7 +76,7 @@ export function catalogueEntry(product: Product, sources: CostSources): Catalogu
   const { id, name } = product;
   const { currency } = sources.rates;
   const servings = isRecipe(product) ? product.servings : undefined;
-  const listing = { id, name, servings, kind: kindOf(product) };
+  const listing = { ...nameOf(product), servings };
   const cost = productCost(product, sources);
   if (isGap(cost)) return { ...listing, obstacle: cost, rowName: rowWithGap(product, cost, sources) };
   const pricing = priceBatch(cost, product, servings ?? 1, currency);

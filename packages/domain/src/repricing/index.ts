@@ -1,2 +1,4 @@
 export * from './catalogue';
+export * from './price-moves';
 export * from './product';
+export * from './unit-change';

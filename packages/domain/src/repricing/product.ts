@@ -17,8 +17,14 @@ export function isRecipe(product: Product): product is Recipe {
   return 'ingredients' in product;
 }
 
-export function kindOf(product: Product): ProductKind {
-  return isRecipe(product) ? 'recipe' : 'design';
+export interface ProductName {
+  id: string;
+  kind: ProductKind;
+  name: string;
+}
+
+export function nameOf(product: Product): ProductName {
+  return { id: product.id, kind: isRecipe(product) ? 'recipe' : 'design', name: product.name };
 }
 
 function baseOf(product: Product, { baseRecipes }: CostSources): Recipe | undefined {

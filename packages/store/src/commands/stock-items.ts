@@ -1,50 +1,73 @@
-import { exact, type StockItem, stockOnHand } from '@baker/domain';
+import { exact, plainBarcode, type PriceMove, Refusal, type StockItem, unitsAlike } from '@baker/domain';
 import type { CommandContext } from '../context';
-import { readByName, readChildren, readRecord } from '../records/read';
-import { refreshStockLevel } from '../records/stock-cache';
-import { instantAfter, writeRecord, writeTombstone } from '../records/write';
+import { stockItemUses } from '../queries/repricing';
+import { stockItemByBarcode } from '../queries/stock';
+import { refreshStockLevel, stockLevel } from '../records/stock-cache';
+import { writeRecord, writeTombstone } from '../records/write';
+import { movesFromItem } from '../repricing/moves';
+import { prepareUnitChange } from '../repricing/unit-change';
+import { writeMove } from '../stock/moves';
 
 export interface StockItemDraft {
   item: StockItem;
-  /** A fresh count. Leave it out to keep what is on hand. */
+  /** A fresh count, in the item's unit. Leave it out to keep what is on hand. */
   onHand?: string;
 }
 
+/** Only a code that is new to the item is checked, so a clash between two phones blocks no other edit. */
+async function freeBarcode(
+  context: CommandContext,
+  code: string,
+  earlier?: StockItem,
+): Promise<string | undefined> {
+  const barcode = plainBarcode(code);
+  if (barcode === '') return undefined;
+  const isKept = barcode === earlier?.barcode && earlier.deletedAt === undefined;
+  if (!isKept && (await stockItemByBarcode(context, barcode))) throw new Refusal('barcode-taken');
+  return barcode;
+}
+
+/** The same count again is not written, since it would bury an adjustment still on its way from another phone. */
 async function writeCount(
   context: CommandContext,
-  stockItemId: string,
+  item: StockItem,
   quantity: string,
-  unitChanged: boolean,
+  earlier?: StockItem,
 ): Promise<void> {
-  const moves = await readChildren(context, 'stockMoves', [stockItemId]);
-  const current = stockOnHand(moves);
-  if (current !== undefined && exact(current).equals(quantity) && !unitChanged) return;
-  // After every move that the baker has seen, or a clock put back would bury the count.
-  const createdAt = moves.reduce((latest, move) => instantAfter(move.createdAt, latest), context.moment.now);
-  await writeRecord(context, 'stockMoves', {
+  const current = (await stockLevel(context, item.id))?.onHand;
+  const comparable = current !== undefined && unitsAlike(item.unit, earlier?.unit ?? item.unit);
+  if (comparable && exact(current).equals(quantity)) return;
+  await writeMove(context, {
     id: context.newId(),
-    stockItemId,
+    stockItemId: item.id,
     kind: 'count',
     quantity,
-    createdAt,
+    unit: item.unit,
   });
 }
 
-export async function saveStockItem(
-  context: CommandContext,
-  { item, onHand }: StockItemDraft,
-): Promise<void> {
-  const earlier = await readRecord(context, 'stockItems', item.id);
+/** Answers with the prices that moved. Saving brings back an item that another phone deleted meanwhile. */
+export async function saveStockItem(context: CommandContext, draft: StockItemDraft): Promise<PriceMove[]> {
+  const level = await stockLevel(context, draft.item.id);
+  const earlier = level?.item;
+  const wanted =
+    level && level.item.unit !== draft.item.unit
+      ? await prepareUnitChange(context, level, draft.item, draft.onHand !== undefined)
+      : { ...earlier, ...draft.item };
+  const item = {
+    ...wanted,
+    barcode: await freeBarcode(context, wanted.barcode ?? '', earlier),
+    deletedAt: undefined,
+  };
   await writeRecord(context, 'stockItems', item);
-  if (onHand !== undefined) await writeCount(context, item.id, onHand, earlier?.unit !== item.unit);
+  if (draft.onHand !== undefined) await writeCount(context, item, draft.onHand, earlier);
   await refreshStockLevel(context, item.id);
+  return earlier ? movesFromItem(context, earlier, item) : [];
 }
 
-/** Deletes the item unless recipes use it, and names those that do. */
+/** Deletes the item unless recipes or designs use it, and names those that do. */
 export async function deleteStockItem(context: CommandContext, id: string): Promise<{ usedIn: string[] }> {
-  const usedIn = (await readByName(context, 'recipes'))
-    .filter((recipe) => recipe.ingredients.some((row) => row.stockItemId === id))
-    .map((recipe) => recipe.name);
+  const usedIn = (await stockItemUses(context, id)).map(({ name }) => name);
   if (usedIn.length > 0) return { usedIn };
   await writeTombstone(context, 'stockItems', id);
   await refreshStockLevel(context, id);

@@ -4,11 +4,18 @@ import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { ScreenOf } from '@/components/Screen';
 import { useBusiness } from '@/data/business';
-import { useRead, useRun } from '@/data/store';
+import { useEditing, useRead, useRun } from '@/data/store';
+import { usePriceNews } from '@/features/repricing';
 import { FormScreen } from '@/forms/FormScreen';
 import { useLeaveGuard } from '@/forms/useLeaveGuard';
 import { useSubmit } from '@/forms/useSubmit';
-import { businessForm, NEW_BUSINESS, type TypedBusiness, typedBusiness } from './business-form';
+import {
+  businessForm,
+  NEW_BUSINESS,
+  rateChangeText,
+  type TypedBusiness,
+  typedBusiness,
+} from './business-form';
 import { BusinessFields } from './BusinessFields';
 
 function useBusinessForm(business: BusinessDraft): UseFormReturn<TypedBusiness, unknown, BusinessDraft> {
@@ -38,13 +45,18 @@ export function SetupScreen({ tools }: { tools: ReactElement }): ReactElement {
   );
 }
 
-export function SettingsScreen(): ReactElement {
+export function BusinessScreen(): ReactElement {
   const run = useRun();
-  const form = useBusinessForm(useBusiness());
+  const business = useBusiness();
+  useEditing(business.id);
+  const announce = usePriceNews();
+  const form = useBusinessForm(business);
   const saving = useSubmit(form);
   const leave = useLeaveGuard(form.formState.isDirty);
   const save = async (draft: BusinessDraft): Promise<void> => {
-    await run('saveBusiness', draft);
+    const outcome = await run('saveBusiness', draft);
+    if (outcome.moves.length > 0 || outcome.offer)
+      announce({ ...outcome, cause: rateChangeText(business, draft) });
     leave();
   };
   return (

@@ -45,3 +45,11 @@ export function typedBusiness(business: BusinessDraft): TypedBusiness {
     hourlyRate: typedAmount(format, business.hourlyRate),
   };
 }
+
+/** "Hourly rate: $15.00 to $18.00" */
+export function rateChangeText(earlier: BusinessDraft, later: BusinessDraft): string {
+  const [from, to] = [earlier, later].map(({ hourlyRate, currency }) =>
+    hourlyRate === undefined ? 'none' : formatterFor(currency).finePrice(hourlyRate),
+  );
+  return `Hourly rate: ${from} to ${to}`;
+}

@@ -1,6 +1,6 @@
 import type { ScreenTable } from '@/navigation/routes';
-import { SettingsScreen } from './BusinessScreens';
+import { BusinessScreen } from './BusinessScreens';
 
 export const BUSINESS_SCREENS: ScreenTable = {
-  Business: { screen: SettingsScreen, path: 'settings/business' },
+  Business: { screen: BusinessScreen, path: 'settings/business' },
 };

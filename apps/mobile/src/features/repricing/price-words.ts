@@ -1,4 +1,4 @@
-import type { Gap, Shortfall } from '@baker/domain';
+import type { Gap, ProductKind, Shortfall } from '@baker/domain';
 import type { Status } from '@/components/StatusPill';
 
 export const INCOMPLETE: Status = { label: 'Incomplete', icon: 'help-circle-outline', tone: 'warning' };
@@ -19,3 +19,5 @@ export function obstacleText(obstacle: Gap | 'tooLarge', rowName = 'An ingredien
     tooLarge: 'Its price is too large.',
   }[obstacle];
 }
+
+export const KIND_NAMES: Record<ProductKind, string> = { recipe: 'Recipe', design: 'Design' };

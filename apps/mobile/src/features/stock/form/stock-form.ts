@@ -1,19 +1,20 @@
 import {
   field,
   type Formatter,
-  type Measure,
-  measuresLike,
-  stockItemSchema,
-  type StockItem,
-  type StockUnit,
   levelIn,
+  type Measure,
+  measureName,
+  type StockItem,
+  stockItemSchema,
+  type StockUnit,
+  unitsAlike,
 } from '@baker/domain';
 import type { StockItemDraft, StockLevel } from '@baker/store';
 import { z } from 'zod';
 import { numberInput, orBlank, typedOrBlank } from '@/forms/inputs';
 
 export interface TypedStockItem extends Record<
-  'name' | 'packSize' | 'packPrice' | 'onHand' | 'lowThreshold' | 'gramsPerCup' | 'gramsEach',
+  'name' | 'packSize' | 'packPrice' | 'onHand' | 'lowThreshold' | 'gramsPerCup' | 'gramsEach' | 'barcode',
   string
 > {
   kind: StockItem['kind'];
@@ -21,38 +22,55 @@ export interface TypedStockItem extends Record<
   packUnit: Measure;
 }
 
-/** An item that has been counted needs its count: left blank, the old one would be read in a new unit. */
+/** What On hand shows in a unit until the baker types in it. Undefined where it has to be counted again. */
+function untouchedOnHand(opened: StockLevel | null, unit: StockUnit, format: Formatter): string | undefined {
+  if (opened?.onHand === undefined) return '';
+  const level = unit === opened.item.unit ? opened.onHand : levelIn(opened.onHand, opened.item.unit, unit);
+  return level && format.number(level);
+}
+
+/** On hand is read only once it has been changed: as it opened, it may be below zero or out of date. */
 export function stockForm(
   id: string,
-  counted: boolean,
+  opened: StockLevel | null,
+  unit: StockUnit,
   format: Formatter,
 ): z.ZodType<StockItemDraft, TypedStockItem> {
   const { shape } = stockItemSchema;
   const positive = numberInput(format, 'quantity', field.positiveQuantity);
-  const level = orBlank(numberInput(format, 'quantity'));
+  const untouched = untouchedOnHand(opened, unit, format);
   return z
     .object({
       name: shape.name,
       kind: shape.kind,
       unit: shape.unit,
       packSize: positive,
-      packUnit: shape.packUnit.unwrap(),
+      packUnit: shape.packUnit
+        .unwrap()
+        .refine((chosen) => unitsAlike(unit, chosen), 'Choose a unit of the same kind.'),
       packPrice: orBlank(numberInput(format, 'price')),
-      onHand: counted ? numberInput(format, 'quantity') : level,
-      lowThreshold: level,
+      onHand: z
+        .string()
+        .transform((typed): string | undefined => (typed.trim() === untouched ? undefined : typed))
+        .pipe(numberInput(format, 'quantity').optional()),
+      lowThreshold: orBlank(numberInput(format, 'quantity')),
       gramsPerCup: orBlank(positive),
       gramsEach: orBlank(positive),
-    })
-    .refine(({ unit, packUnit }) => measuresLike(unit).includes(packUnit), {
-      path: ['packUnit'],
-      error: 'Choose a unit of the same kind.',
+      barcode: orBlank(field.shortText),
     })
     .transform(({ onHand, ...item }) => ({ onHand, item: { ...item, id } }));
 }
 
-export function typedStockItem(level: StockLevel | null, format: Formatter): TypedStockItem {
+/** `given` is what the screen that opened the form already knows. */
+export function typedStockItem(
+  level: StockLevel | null,
+  given: Partial<Pick<StockItem, 'kind' | 'barcode'>>,
+  format: Formatter,
+): TypedStockItem {
   const item: Partial<StockItem> = level?.item ?? {};
-  const { name = '', kind = 'ingredient', unit = 'g', packUnit = unit } = item;
+  // A link may name any kind.
+  const { name = '', kind = given.kind === 'supply' ? 'supply' : 'ingredient' } = item;
+  const { unit = kind === 'supply' ? 'each' : 'g', packUnit = unit } = item;
   return {
     ...{ name, kind, unit, packUnit },
     packSize: typedOrBlank(format, item.packSize),
@@ -61,6 +79,7 @@ export function typedStockItem(level: StockLevel | null, format: Formatter): Typ
     lowThreshold: typedOrBlank(format, item.lowThreshold),
     gramsPerCup: typedOrBlank(format, item.gramsPerCup),
     gramsEach: typedOrBlank(format, item.gramsEach),
+    barcode: given.barcode ?? item.barcode ?? '',
   };
 }
 
@@ -68,18 +87,30 @@ export function typedStockItem(level: StockLevel | null, format: Formatter): Typ
 export function fieldsAfterUnitChange(
   typed: TypedStockItem,
   from: StockUnit,
+  opened: StockLevel | null,
   format: Formatter,
 ): Partial<TypedStockItem> {
-  const read = (text: string): string | undefined =>
-    numberInput(format, 'quantity', field.quantity).safeParse(text).data;
   const carried = (text: string): string => {
-    const level = read(text);
+    const level = numberInput(format, 'quantity', field.quantity).safeParse(text).data;
     return typedOrBlank(format, level && levelIn(level, from, typed.unit));
   };
-  const keepsPack = typed.packSize !== '' && measuresLike(typed.unit).includes(typed.packUnit);
+  const isUntouched = typed.onHand.trim() === (untouchedOnHand(opened, from, format) ?? '');
+  const keepsPack = typed.packSize !== '' && unitsAlike(typed.unit, typed.packUnit);
   return {
-    onHand: carried(typed.onHand),
+    onHand: isUntouched ? (untouchedOnHand(opened, typed.unit, format) ?? '') : carried(typed.onHand),
     lowThreshold: carried(typed.lowThreshold),
     ...(!keepsPack && { packSize: '', packUnit: typed.unit }),
   };
+}
+
+/** "Butter: $2.50 to $3.25 for 250 g" */
+export function changeText(earlier: StockItem, later: StockItem, format: Formatter): string {
+  const price = ({ packPrice }: StockItem): string =>
+    packPrice === undefined ? 'no price' : format.finePrice(packPrice);
+  const pack = ({ packSize, packUnit, unit }: StockItem): string =>
+    `${format.number(packSize)} ${measureName(packUnit ?? unit)}`;
+  if (pack(earlier) !== pack(later)) return `${later.name}: now ${price(later)} for ${pack(later)}`;
+  if (price(earlier) !== price(later))
+    return `${later.name}: ${price(earlier)} to ${price(later)} for ${pack(later)}`;
+  return `${later.name}: a new weight`;
 }

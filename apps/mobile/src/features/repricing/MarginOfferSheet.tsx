@@ -1,0 +1,75 @@
+import type { MarginOffer } from '@baker/store';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { closeSheet } from '@/components/overlays';
+import { Text } from '@/components/Text';
+import { toastDone } from '@/components/toast';
+import { countOf } from '@/components/words';
+import { useFormat } from '@/data/business';
+import { describeFailure } from '@/data/failure';
+import { useRun } from '@/data/store';
+import { ListSheet } from './ListSheet';
+import { countOfProducts, fallsText } from './move-view';
+import { MoveCard } from './MoveCard';
+
+export function MarginOfferSheet({ from, to, moves }: MarginOffer): ReactElement {
+  const run = useRun();
+  const format = useFormat();
+  const [oldMargin, newMargin] = [from, to].map((pct) => `${format.number(pct)}%`);
+  const [leftOut, setLeftOut] = useState<readonly string[]>([]);
+  const chosen = moves.filter(({ id }) => !leftOut.includes(id));
+  const falls = fallsText(chosen, 'would fall');
+  const update = useMutation({
+    networkMode: 'always',
+    mutationFn: () => run('applyMargin', { from, to, ids: chosen.map(({ id }) => id) }),
+    onSuccess: (updated) => {
+      closeSheet();
+      toastDone(`${countOf(updated, 'margin')} changed to ${newMargin}.`);
+    },
+  });
+
+  return (
+    <ListSheet
+      title={`Use ${newMargin} for these too?`}
+      subtitle={`${countOfProducts(moves)} still on ${oldMargin}`}
+      header={
+        <>
+          {falls !== undefined && <Notice tone="warning" message={falls} />}
+          <Text tone="second">
+            Your usual margin is saved. These would be the new prices: untick any that should stay.
+          </Text>
+        </>
+      }
+      items={moves}
+      render={(move) => {
+        const ticked = !leftOut.includes(move.id);
+        return (
+          <MoveCard
+            move={move}
+            role="checkbox"
+            aria-checked={ticked}
+            icon={ticked ? 'checkmark-circle' : 'ellipse-outline'}
+            onPress={() =>
+              setLeftOut(ticked ? [...leftOut, move.id] : leftOut.filter((id) => id !== move.id))
+            }
+          />
+        );
+      }}
+      foot={
+        <>
+          {update.error && <Notice tone="bad" message={describeFailure(update.error, format)} />}
+          {chosen.length > 0 && (
+            <Button
+              label={`Update ${countOfProducts(chosen)}`}
+              busy={update.isPending || update.isSuccess}
+              onPress={() => update.mutate()}
+            />
+          )}
+          <Button kind="quiet" label={`Keep them at ${oldMargin}`} onPress={closeSheet} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { Price } from '../costing/pricing';
+import { exact } from '../numbers/exact';
+import type { StockItem } from '../records/stock';
+import {
+  type CostSources,
+  nameOf,
+  type Product,
+  type ProductName,
+  productPrice,
+  type Shortfall,
+  shortfallOf,
+} from './product';
+
+/** What a change does to one recipe or design. A side is absent while its cost is incomplete. */
+export interface PriceMove extends ProductName {
+  ownPrice: boolean;
+  before?: Price;
+  after?: Price;
+  shortfall?: Shortfall;
+  /** This change is what took its own price below the margin, or below cost. */
+  fell: boolean;
+}
+
+const SEVERITY: Record<Shortfall, number> = { belowMargin: 1, belowCost: 2 };
+
+function severityOf(price: Price | undefined): number {
+  const shortfall = price && shortfallOf(price);
+  return shortfall ? SEVERITY[shortfall] : 0;
+}
+
+function knownPrice(product: Product, sources: CostSources): Price | undefined {
+  const pricing = productPrice(product, sources);
+  return typeof pricing === 'string' ? undefined : pricing;
+}
+
+function moveOf(product: Product, before: Price | undefined, after: Price | undefined): PriceMove {
+  return {
+    ...nameOf(product),
+    ownPrice: product.ownPrice !== undefined,
+    before,
+    after,
+    shortfall: after && shortfallOf(after),
+    fell: severityOf(after) > severityOf(before),
+  };
+}
+
+/** Those that need the baker come first. The rest keep their order. */
+function mostPressingFirst(moves: readonly PriceMove[]): PriceMove[] {
+  const weight = ({ fell, after }: PriceMove): number => (fell ? 4 : 0) + (after ? severityOf(after) : 3);
+  return [...moves].sort((a, b) => weight(b) - weight(a));
+}
+
+/** The products whose cost or sell price, as shown, differs between two sets of costs. */
+export function priceMoves(
+  products: readonly Product[],
+  before: CostSources,
+  after: CostSources,
+): PriceMove[] {
+  return mostPressingFirst(
+    products
+      .map((product) => moveOf(product, knownPrice(product, before), knownPrice(product, after)))
+      .filter(
+        (move) => move.before?.cost !== move.after?.cost || move.before?.sellPrice !== move.after?.sellPrice,
+      ),
+  );
+}
+
+export interface MarginChange {
+  from: string;
+  to: string;
+}
+
+export function isOnMargin(product: Product, marginPct: string): boolean {
+  return exact(product.marginPct).equals(marginPct);
+}
+
+/** What each of these products would sell at with another margin. */
+export function marginMoves(
+  products: readonly Product[],
+  marginPct: string,
+  sources: CostSources,
+): PriceMove[] {
+  return mostPressingFirst(
+    products.map((product) =>
+      moveOf(product, knownPrice(product, sources), knownPrice({ ...product, marginPct }, sources)),
+    ),
+  );
+}
+
+const COST_FIELDS = ['unit', 'packSize', 'packUnit', 'packPrice', 'gramsPerCup', 'gramsEach'] as const;
+
+export function mayMoveCosts(earlier: StockItem, later: StockItem): boolean {
+  return COST_FIELDS.some((name) => earlier[name] !== later[name]);
+}
