@@ -2,7 +2,6 @@ import { inNewUnit, type StockItem } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { withUnits } from '../costing/row-units';
 import { usersOfStockItem } from '../costing/uses';
-import { readChildren } from '../records/read';
 import type { StockLevel } from '../records/stock-cache';
 import { writeRecord } from '../records/write';
 import { nameUnitOfMoves } from '../stock/moves';
@@ -38,9 +37,6 @@ export async function prepareUnitChange(
       ...design,
       components: await withUnits(context, design.components),
     });
-  }
-  for (const line of (await readChildren(context, 'shoppingLines', [earlier.id])).filter(leansOnUnit)) {
-    await writeRecord(context, 'shoppingLines', { ...line, unit: earlier.unit });
   }
   await nameUnitOfMoves(context, earlier);
   return item;

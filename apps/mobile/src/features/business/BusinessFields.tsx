@@ -7,6 +7,7 @@ import { Pair } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { formatterFor } from '@/data/business';
 import { PickerEntry } from '@/forms/ChoiceEntry';
+import { PhotoEntry } from '@/forms/PhotoEntry';
 import { NumberEntry, TextEntry } from '@/forms/TextEntry';
 import type { TypedBusiness } from './business-form';
 
@@ -18,6 +19,7 @@ export function BusinessFields({ currencyLocked }: { currencyLocked: boolean }):
     <>
       <Card>
         <TextEntry name="name" label="Business name" autoCapitalize="words" />
+        <PhotoEntry name="logoKey" label="Logo" hint="Optional. Printed on quotes and invoices." />
         {currencyLocked ? (
           <>
             <FigureLine label="Currency" value={currency} />

@@ -1,27 +1,30 @@
-import { businessSchema, field } from '@baker/domain';
+import { businessSchema, field, logoKeyOf, logoUrlFor } from '@baker/domain';
 import type { BusinessDraft } from '@baker/store';
 import { z } from 'zod';
 import { formatterFor } from '@/data/business';
 import { numberInput, orBlank, orZero, typedAmount, wholeInput } from '@/forms/inputs';
 import { region } from '@/platform/region';
 
-export type TypedBusiness = Record<Exclude<keyof BusinessDraft, 'logoUrl' | 'deletedAt'>, string>;
+export type TypedBusiness = Record<Exclude<keyof BusinessDraft, 'logoUrl' | 'deletedAt'> | 'logoKey', string>;
 
 export function businessForm(currency: string): z.ZodType<BusinessDraft, TypedBusiness> {
   const format = formatterFor(currency);
   const { shape } = businessSchema;
-  return z.object({
-    name: shape.name,
-    currency: shape.currency,
-    taxPct: orZero(numberInput(format, 'percent', shape.taxPct)),
-    termsDays: wholeInput(format, shape.termsDays),
-    marginPct: numberInput(format, 'percent', shape.marginPct),
-    hourlyRate: orBlank(numberInput(format, 'money')),
-    quotePrefix: shape.quotePrefix,
-    invoicePrefix: shape.invoicePrefix,
-    contactDetails: orBlank(field.shortText),
-    howToPay: orBlank(field.shortText),
-  });
+  return z
+    .object({
+      name: shape.name,
+      logoKey: orBlank(field.id),
+      currency: shape.currency,
+      taxPct: orZero(numberInput(format, 'percent', shape.taxPct)),
+      termsDays: wholeInput(format, shape.termsDays),
+      marginPct: numberInput(format, 'percent', shape.marginPct),
+      hourlyRate: orBlank(numberInput(format, 'money')),
+      quotePrefix: shape.quotePrefix,
+      invoicePrefix: shape.invoicePrefix,
+      contactDetails: orBlank(field.shortText),
+      howToPay: orBlank(field.shortText),
+    })
+    .transform(({ logoKey, ...draft }) => ({ ...draft, logoUrl: logoKey && logoUrlFor(logoKey) }));
 }
 
 export const NEW_BUSINESS: BusinessDraft = {
@@ -39,6 +42,7 @@ export function typedBusiness(business: BusinessDraft): TypedBusiness {
   const format = formatterFor(currency);
   return {
     ...{ name, currency, quotePrefix, invoicePrefix, contactDetails, howToPay },
+    logoKey: logoKeyOf(business) ?? '',
     taxPct: format.number(business.taxPct),
     termsDays: String(business.termsDays),
     marginPct: format.number(business.marginPct),
