@@ -12,11 +12,7 @@ export function keeperOf(first) {
   };
 }
 
-export async function openDevice(
-  client: ApiClient,
-  signIn,
-  { skewMs = 0, newId = randomUUID, path = ':memory:' } = {},
-) {
+export async function openDevice(client: ApiClient, signIn, { skewMs = 0, newId = randomUUID } = {}) {
   const keeper = keeperOf(signIn);
   const open = async (source) => {
     const file = openNodeFile(source);
@@ -31,7 +27,7 @@ export async function openDevice(
   };
 
   const device = {
-    ...(await open(path)),
+    ...(await open(':memory:')),
     keeper,
     run: (name, input?) => device.store.run(name, input),
     query: (name, ...input) => device.store.query(name, ...input),
@@ -39,8 +35,9 @@ export async function openDevice(
     rows: (statement: string, ...parameters) => device.sqlite.prepare(statement).all(parameters),
     /** Keeps only what is committed, as when the app is killed. */
     async restart() {
+      const committed = device.sqlite.serialize();
       await device.store.close();
-      Object.assign(device, await open(path));
+      Object.assign(device, await open(committed));
     },
   };
   return device;

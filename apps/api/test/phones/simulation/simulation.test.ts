@@ -1,12 +1,9 @@
 // SEEDS=2000 runs more, and FIRST_SEED starts elsewhere.
 import { createApiClient } from '@baker/store';
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
 import { BUSINESS } from '../../../../../packages/store/test/phone';
 import { newEmail, PASSWORD } from '../../calls';
-import { openApp } from '../../open-app';
-import { tempFolder } from '../../storage';
+import { openAppInMemory } from '../../open-app';
 import { booksOf, type Device, openDevice } from '../device';
 import { chanceOf } from './chance';
 import { randomEdit } from './edits';
@@ -34,12 +31,10 @@ async function simulate(url: string, seed: number) {
   const history = new History();
   const client = createApiClient(url);
   const credentials = { email: newEmail(), password: PASSWORD };
-  const folder = tempFolder();
   const signIn = async (how: 'signUp' | 'logIn', deviceId: string, skewMs: number) =>
     openDevice(client, await client[how]({ ...credentials, deviceId }), {
       skewMs,
       newId: chance.id,
-      path: join(folder, deviceId),
     });
   const phones = [
     await signIn('signUp', 'a', 0),
@@ -113,7 +108,6 @@ async function simulate(url: string, seed: number) {
   const conflicts = history.expectNothingLost(newcomer);
   history.expectNoNumberTwice();
   for (const phone of [...phones, newcomer]) await phone.store.close();
-  rmSync(folder, { recursive: true });
   return { conflicts, faults: network.faults };
 }
 
@@ -122,7 +116,7 @@ test(
   { timeout: SEEDS * 20_000 },
   async () => {
     vi.useFakeTimers({ toFake: ['Date'] });
-    const { url } = await openApp({ SIGN_IN_TRIES_PER_MINUTE: '100000' });
+    const { url } = await openAppInMemory({ SIGN_IN_TRIES_PER_MINUTE: '100000' });
     const met = { conflicts: 0, faults: 0 };
     for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed += 1) {
       const { conflicts, faults } = await simulate(url, seed).catch((error) => {
