@@ -2,3 +2,4 @@ export * from './axis';
 export * from './collection';
 export * from './products';
 export * from './trend';
+export * from './week';

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Card } from '@/components/Card';
 import { ScreenOf } from '@/components/Screen';
-import { useRead, useRun } from '@/data/store';
+import { useEditing, useRead, useRun } from '@/data/store';
 import { FormScreen } from '@/forms/FormScreen';
 import { orBlank } from '@/forms/inputs';
 import { TextEntry } from '@/forms/TextEntry';
@@ -23,7 +23,8 @@ const clientForm = z.object({
 
 function ClientEditor({ id, client }: { id: string; client: Client | undefined }): ReactElement {
   const run = useRun();
-  const [isNew] = useState(client === undefined);
+  // Saving brings back a client whom another phone deleted meanwhile, or what was typed would be out of reach.
+  const [{ isNew, deletedAt }] = useState({ isNew: client === undefined, deletedAt: client?.deletedAt });
   const { name = '', phone = '', email = '', address = '', notes = '' } = client ?? {};
   const form = useForm({
     mode: 'onTouched',
@@ -37,7 +38,7 @@ function ClientEditor({ id, client }: { id: string; client: Client | undefined }
       form={form}
       saving={useSubmit(form)}
       saveLabel="Save client"
-      onSave={(typed) => run('saveClient', { ...typed, id }).then(() => leave())}
+      onSave={(typed) => run('saveClient', { ...typed, id, deletedAt }).then(() => leave())}
     >
       <Card>
         <TextEntry name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
@@ -62,6 +63,7 @@ function ClientEditor({ id, client }: { id: string; client: Client | undefined }
 }
 
 export function ClientFormScreen({ route: { params } }: RouteProps<'ClientForm'>): ReactElement {
+  useEditing(params.id);
   return (
     <ScreenOf title="Client" query={useRead('client', params.id)}>
       {(account) => <ClientEditor id={params.id} client={account?.client} />}

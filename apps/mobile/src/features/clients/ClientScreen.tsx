@@ -3,18 +3,20 @@ import type { ClientAccount } from '@baker/store';
 import type { ReactElement } from 'react';
 import { Button, PillAction, RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CardList } from '@/components/CardList';
 import { FigureBlock, FigureLine } from '@/components/Figures';
+import { Row } from '@/components/layout';
+import { dataOf } from '@/components/Loaded';
 import { NothingHere } from '@/components/NothingHere';
 import { confirm } from '@/components/overlays';
 import { Screen, ScreenOf } from '@/components/Screen';
 import { useFormat } from '@/data/business';
 import { useAttempt } from '@/data/failure';
-import { usePagedRead, useRead, useRun } from '@/data/store';
-import { DocumentCard } from '@/features/documents';
+import { useRead, useRun } from '@/data/store';
 import { openPayment, openSpread } from '@/features/payments';
 import { type RouteProps, useGo } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
+import { ClientHistory } from './ClientHistory';
+import { StarPill } from './StarPill';
 
 function AccountCards({
   account: { client, owed, spent, toRefund },
@@ -22,6 +24,7 @@ function AccountCards({
   account: ClientAccount;
 }): ReactElement {
   const { money } = useFormat();
+  const isStarred = dataOf(useRead('starredClients'))?.includes(client.id);
   const contact = Object.entries({
     Phone: client.phone,
     Email: client.email,
@@ -31,7 +34,10 @@ function AccountCards({
   return (
     <>
       <Card edge="accent" testID="client-figures">
-        <FigureBlock type="hero" label="Owes" value={money(owed)} />
+        <Row apart top>
+          <FigureBlock type="hero" label="Owes" value={money(owed)} />
+          {isStarred && <StarPill />}
+        </Row>
         <FigureLine label="Total spend" value={money(spent)} />
         {toRefund > 0 && <FigureLine label="To refund" value={money(toRefund)} tone="warning" />}
       </Card>
@@ -52,21 +58,24 @@ function ClientCards({ account }: { account: ClientAccount }): ReactElement {
   const attempt = useAttempt();
   const { money } = useFormat();
   const { client } = account;
-  const documents = usePagedRead('documents', { clientId: client.id });
   const [firstOpen, secondOpen] = useRead('openInvoices', { clientId: client.id, limit: 2 }).data ?? [];
   const write = (kind: DocumentKind) => () =>
     go.navigate('DocumentForm', { id: newId(), kind, clientId: client.id });
 
-  const hasDocuments = documents.data?.length !== 0;
+  const hasHistory = account.hasDocuments || account.hasOrders;
 
   const remove = async (): Promise<void> => {
-    const question = hasDocuments
+    const question = hasHistory
       ? {
           title: `Archive ${client.name}?`,
-          message: `They leave your client list. Their invoices stay${account.owed > 0 ? `, and they still owe ${money(account.owed)}` : ''}. Open one to restore them.`,
+          message: `Their orders, quotes and invoices stay${account.owed > 0 ? `, and they still owe ${money(account.owed)}` : ''}. You can restore them from Archived in your client list.`,
           yes: 'Archive',
         }
-      : { title: `Delete ${client.name}?`, message: 'This cannot be undone.', yes: 'Delete' };
+      : {
+          title: `Delete ${client.name}?`,
+          message: 'They have no orders, quotes or invoices. This cannot be undone.',
+          yes: 'Delete',
+        };
     if (!(await confirm({ ...question, danger: true }))) return;
     await run('deleteClient', client.id);
     go.goBack();
@@ -76,7 +85,7 @@ function ClientCards({ account }: { account: ClientAccount }): ReactElement {
     <Screen
       fixed
       title={client.name}
-      subtitle={client.deletedAt === undefined ? undefined : 'Archived'}
+      subtitle={client.deletedAt && (hasHistory ? 'Archived' : 'Deleted')}
       tools={
         <>
           <RoundButton
@@ -86,15 +95,15 @@ function ClientCards({ account }: { account: ClientAccount }): ReactElement {
           />
           {client.deletedAt === undefined ? (
             <RoundButton
-              label={hasDocuments ? 'Archive client' : 'Delete client'}
-              icon={hasDocuments ? 'archive-outline' : 'trash-outline'}
+              label={hasHistory ? 'Archive client' : 'Delete client'}
+              icon={hasHistory ? 'archive-outline' : 'trash-outline'}
               onPress={() => attempt(remove)}
             />
           ) : (
             <Button
               kind="quiet"
               label="Restore"
-              onPress={() => attempt(() => run('saveClient', { ...client, deletedAt: undefined }))}
+              onPress={() => attempt(() => run('restoreClient', client.id))}
             />
           )}
         </>
@@ -117,19 +126,15 @@ function ClientCards({ account }: { account: ClientAccount }): ReactElement {
         </>
       }
     >
-      <CardList
-        query={documents}
-        keyOf={(row) => row.id}
-        header={<AccountCards account={account} />}
-        render={(row) => <DocumentCard row={row} />}
-        empty={
-          <NothingHere
-            icon="document-text-outline"
-            title="No quotes or invoices yet"
-            message="Write the first one below."
-          />
-        }
-      />
+      <ClientHistory account={account}>
+        <AccountCards account={account} />
+        <Button
+          kind="secondary"
+          icon="add"
+          label="New order"
+          onPress={() => go.navigate('OrderForm', { id: newId(), clientId: client.id })}
+        />
+      </ClientHistory>
     </Screen>
   );
 }

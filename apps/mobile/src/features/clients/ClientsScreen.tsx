@@ -1,52 +1,123 @@
+import type { ClientAccount } from '@baker/store';
 import { type ReactElement, useState } from 'react';
 import { Button, RoundButton } from '@/components/Button';
 import { CardButton } from '@/components/Card';
 import { CardList } from '@/components/CardList';
+import { Choices } from '@/components/Choices';
 import { FigureStrip } from '@/components/Figures';
+import { Row } from '@/components/layout';
+import { dataOf } from '@/components/Loaded';
 import { NoMatches, NothingHere } from '@/components/NothingHere';
 import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
-import { usePagedRead } from '@/data/store';
-import { ONCE, useGo } from '@/navigation/routes';
+import { usePagedRead, useRead } from '@/data/store';
+import { useToday } from '@/data/today';
+import { ONCE, type RouteProps, useGo } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
+import { StarPill } from './StarPill';
 
-export function ClientsScreen(): ReactElement {
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'active', label: 'Active' },
+  { value: 'archived', label: 'Archived' },
+] as const;
+
+const SORTS = [
+  { value: 'name', label: 'By name' },
+  { value: 'spend', label: 'By total spend' },
+] as const;
+
+const NOBODY = {
+  active: {
+    title: 'No active clients',
+    message: 'A client is active with an order in the last 90 days, or one still to come.',
+  },
+  archived: {
+    title: 'Nobody is archived',
+    message: 'A client with orders, quotes or invoices is archived in place of being deleted.',
+  },
+};
+
+function ClientCard({ account, starred }: { account: ClientAccount; starred: boolean }): ReactElement {
   const go = useGo();
   const { money } = useFormat();
+  const { client, spent, owed } = account;
+  return (
+    <CardButton testID="client-card" onPress={() => go.navigate('Client', { id: client.id }, ONCE)}>
+      <Row top>
+        <Text grow type="strong">
+          {client.name}
+        </Text>
+        {starred && <StarPill />}
+      </Row>
+      <FigureStrip
+        figures={[
+          { label: 'Total spend', value: money(spent) },
+          { label: 'Owes', value: money(owed), tone: owed > 0 ? 'warning' : 'text' },
+        ]}
+      />
+    </CardButton>
+  );
+}
+
+export function ClientsScreen({ route, navigation }: RouteProps<'Clients'>): ReactElement {
+  const today = useToday();
   const [search, setSearch] = useState('');
-  const create = (): void => go.navigate('ClientForm', { id: newId() });
+  const [sort, setSort] = useState<'name' | 'spend'>('name');
+  // A browser's address can hold any filter.
+  const filter = FILTERS.find(({ value }) => value === route.params?.filter)?.value ?? 'all';
+  const clients = usePagedRead('clients', {
+    search,
+    sort,
+    archived: filter === 'archived',
+    activeOn: filter === 'active' ? today : undefined,
+  });
+  const starred = dataOf(useRead('starredClients')) ?? [];
+  const create = (): void => navigation.navigate('ClientForm', { id: newId() });
+  const importing = { label: 'Import from contacts', onPress: () => navigation.navigate('ImportContacts') };
+
+  const nobody =
+    filter === 'all' ? (
+      <NothingHere icon="people-outline" title="No clients yet" message="A name is enough to start.">
+        <Button label="Add your first client" onPress={create} />
+        <Button kind="quiet" {...importing} />
+      </NothingHere>
+    ) : (
+      <NothingHere icon="people-outline" {...NOBODY[filter]} />
+    );
   return (
     <Screen
       fixed
       title="Clients"
-      tools={<RoundButton filled label="New client" icon="add" onPress={create} />}
+      tools={
+        <>
+          <RoundButton icon="download-outline" {...importing} />
+          <RoundButton filled label="New client" icon="add" onPress={create} />
+        </>
+      }
     >
       <CardList
-        query={usePagedRead('clients', { search })}
+        query={clients}
         keyOf={({ client }) => client.id}
-        header={<SearchBox label="Search by name" value={search} onChange={setSearch} />}
-        render={({ client, spent, owed }) => (
-          <CardButton testID="client-card" onPress={() => go.navigate('Client', { id: client.id }, ONCE)}>
-            <Text type="strong">{client.name}</Text>
-            <FigureStrip
-              figures={[
-                { label: 'Total spend', value: money(spent) },
-                { label: 'Owes', value: money(owed), tone: owed > 0 ? 'warning' : 'text' },
-              ]}
+        header={
+          <>
+            <SearchBox label="Search by name" value={search} onChange={setSearch} />
+            <Choices
+              look="chips"
+              label="Show"
+              choices={FILTERS}
+              value={filter}
+              onChange={(chosen) => navigation.setParams({ filter: chosen === 'all' ? undefined : chosen })}
             />
-          </CardButton>
-        )}
-        empty={
-          search === '' ? (
-            <NothingHere icon="people-outline" title="No clients yet" message="A name is enough to start.">
-              <Button label="Add your first client" onPress={create} />
-            </NothingHere>
-          ) : (
-            <NoMatches />
-          )
+            {clients.data?.length !== 0 && (
+              <Choices label="Sort" choices={SORTS} value={sort} onChange={setSort} />
+            )}
+          </>
         }
+        render={(account) => <ClientCard account={account} starred={starred.includes(account.client.id)} />}
+        empty={search === '' ? nobody : <NoMatches />}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/navigation/routes';
+import { InsightsScreen } from './InsightsScreen';
 
-export const INSIGHT_SCREENS: ScreenTable = {};
+export const INSIGHT_SCREENS: ScreenTable = { Insights: { screen: InsightsScreen, path: 'insights' } };

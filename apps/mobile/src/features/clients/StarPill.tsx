@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { StatusPill } from '@/components/StatusPill';
+
+export function StarPill(): ReactElement {
+  return <StatusPill icon="star" label="Top client" tone="warning" />;
+}

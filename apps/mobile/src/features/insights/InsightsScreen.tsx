@@ -1,0 +1,132 @@
+import { type DayRange, periodAround, weekAround } from '@baker/domain';
+import type { Insights, TopClient } from '@baker/store';
+import type { ReactElement } from 'react';
+import { AmountRow } from '@/components/AmountRow';
+import { Card } from '@/components/Card';
+import { FigureBlock, FigureLine, FigureStrip } from '@/components/Figures';
+import { Loaded } from '@/components/Loaded';
+import { NothingHere } from '@/components/NothingHere';
+import { Screen } from '@/components/Screen';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { countOf, dotted } from '@/components/words';
+import { useFormat } from '@/data/business';
+import { useRead } from '@/data/store';
+import { useToday } from '@/data/today';
+import { type Period, usePeriod } from '@/features/payments';
+import { ONCE, useGo } from '@/navigation/routes';
+import { region } from '@/platform/region';
+import { RevenueChart } from './RevenueChart';
+
+const PERIODS: readonly Period[] = [
+  { value: 'week', label: 'Week', range: (today) => weekAround(today, region.weekStartsOn) },
+  { value: 'month', label: 'Month', range: (today) => periodAround(today, 'month') },
+  { value: 'quarter', label: 'Quarter', range: (today) => periodAround(today, 'quarter') },
+  { value: 'year', label: 'Year', range: (today) => periodAround(today, 'year') },
+  { value: 'custom', label: 'Custom' },
+];
+
+const KINDS = { recipes: 'Recipe', designs: 'Design' };
+
+function CollectionCard({ collectionRate, revenue, invoiced, invoices }: Insights): ReactElement {
+  const format = useFormat();
+  const rate = collectionRate === undefined ? '—' : `${format.number(collectionRate)}%`;
+  return (
+    <Card>
+      <FigureBlock type="page" label="Collection rate" value={rate} />
+      {invoices === 0 ? (
+        <NothingHere
+          icon="stats-chart-outline"
+          title="No invoices in this period"
+          message="Choose another period, or invoice a client. Drafts and void invoices do not count."
+        />
+      ) : (
+        <FigureStrip
+          figures={[
+            { label: 'Received', value: format.money(revenue) },
+            { label: 'Invoiced', value: format.money(invoiced) },
+          ]}
+        />
+      )}
+      {invoices > 0 && revenue > invoiced && (
+        <Text type="caption" tone="muted">
+          What you received includes deposits, and payments on other periods’ invoices.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function TopClientsCard({ clients }: { clients: readonly TopClient[] }): ReactElement {
+  const go = useGo();
+  const { money } = useFormat();
+  return (
+    <Card title="Top clients" testID="top-clients">
+      <Text type="caption" tone="muted">
+        By what they paid in this period, less refunds.
+      </Text>
+      {clients.map(({ id, name, revenue }) => (
+        <Tappable key={id} onPress={() => go.navigate('Client', { id }, ONCE)}>
+          <FigureLine label={name} value={money(revenue)} />
+        </Tappable>
+      ))}
+    </Card>
+  );
+}
+
+function TopProductsCard({ range }: { range: DayRange }): ReactElement {
+  const { money } = useFormat();
+  return (
+    <Card title="Top products" testID="top-products">
+      <Text type="caption" tone="muted">
+        By what you invoiced in this period, paid or not: after discounts, without tax or shipping.
+      </Text>
+      <Loaded query={useRead('topProducts', range)}>
+        {(products) =>
+          products.length === 0 ? (
+            <Text tone="second">Nothing was charged for.</Text>
+          ) : (
+            products.map(({ key, name, kind, invoices, amount }) => (
+              <AmountRow
+                key={key}
+                title={name}
+                detail={dotted(kind && KINDS[kind], countOf(invoices, 'invoice'))}
+                amount={money(amount)}
+              />
+            ))
+          )
+        }
+      </Loaded>
+    </Card>
+  );
+}
+
+function InsightCards({ range }: { range: DayRange }): ReactElement {
+  const format = useFormat();
+  return (
+    <Loaded query={useRead('insights', { ...range, today: useToday() })}>
+      {(insights) => (
+        <>
+          <Card edge="accent">
+            <FigureBlock type="hero" label="Revenue" value={format.money(insights.revenue)} />
+            <Text tone="second">{`${format.day(range.from)} to ${format.day(range.to)}`}</Text>
+            {insights.trend && <RevenueChart trend={insights.trend} />}
+          </Card>
+          <CollectionCard {...insights} />
+          {insights.topClients.length > 0 && <TopClientsCard clients={insights.topClients} />}
+          {insights.invoices > 0 && <TopProductsCard range={range} />}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export function InsightsScreen(): ReactElement {
+  const { range, problem, picker } = usePeriod(PERIODS, 'month');
+  return (
+    <Screen title="Insights">
+      {picker}
+      {problem === undefined && <InsightCards range={range} />}
+    </Screen>
+  );
+}

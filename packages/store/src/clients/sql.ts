@@ -1,0 +1,13 @@
+import { sql } from 'kysely';
+import { CLIENT_ID, IS_ORDER } from '../orders/sql';
+
+// These speak of a row of `records` that is a client, named `client`.
+export const HAS_DOCUMENTS = sql<0 | 1>`exists (select 1 from documentFigures where clientId = client.id)`;
+// The + keeps the column's type out of the comparison, which could not use the index otherwise.
+export const HAS_ORDERS = sql<
+  0 | 1
+>`exists (select 1 from records where ${IS_ORDER} and ${CLIENT_ID} = +client.id)`;
+
+export const IS_LISTED = sql<boolean>`client.deletedAt is null`;
+/** Deleting and archiving write the same mark. What tells them apart is whether anything still names the client. */
+export const IS_ARCHIVED = sql<boolean>`(client.deletedAt is not null and (${HAS_DOCUMENTS} or ${HAS_ORDERS}))`;
