@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { launch, openBooks, see, tap, type } from '../../../../test/phone';
 import { addressBook } from '../../../../test/stand-ins/contacts';
@@ -18,7 +18,7 @@ async function openImport(settings) {
   await launch();
   await tap('More', 'tab');
   await tap(/^Clients/);
-  await tap('Import from contacts');
+  await fireEventAsync.press((await screen.findAllByLabelText('Import from contacts'))[0]);
 }
 
 test('acceptance check 9: with contacts denied, Import explains and offers the settings', async () => {
@@ -26,6 +26,7 @@ test('acceptance check 9: with contacts denied, Import explains and offers the s
   await openImport({ answer: 'none', entries: [ADA] });
   await see('Access to contacts is off');
   await see(/allow Contacts for this app in your phone’s settings/);
+  Linking.openSettings.mockResolvedValue();
   await tap('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
