@@ -1,4 +1,5 @@
 import { type Exact, exact, sumExact } from '../numbers/exact';
+import type { ComponentCategory } from '../records/recipe';
 import type { StockItem } from '../records/stock';
 import { convert, type Measure, type MissingWeight } from './units';
 
@@ -27,7 +28,7 @@ export interface RecipeInputs extends Labour {
 }
 
 export interface DesignInputs extends Labour {
-  components: readonly CostRow[];
+  components: readonly (CostRow & { category?: ComponentCategory })[];
   base?: RecipeInputs;
   baseServings?: number;
 }
@@ -40,7 +41,15 @@ export function isGap(cost: Cost): cost is Gap {
   return typeof cost === 'string';
 }
 
-export function sumCosts(costs: readonly Cost[]): Cost {
+export type CostPart = 'ingredients' | 'base' | ComponentCategory | 'labour' | 'overhead';
+
+export interface CostLine {
+  part: CostPart;
+  cost: Cost;
+}
+
+export function totalCost(lines: readonly CostLine[]): Cost {
+  const costs = lines.map(({ cost }) => cost);
   return costs.find(isGap) ?? sumExact(costs.flatMap((cost) => (isGap(cost) ? [] : [cost])));
 }
 
@@ -56,17 +65,34 @@ export function labourCost({ labourMinutes = '0', hourlyRate }: Labour): Cost {
   return hourlyRate === undefined ? 'hourlyRate' : exact(labourMinutes).div(60).mul(hourlyRate);
 }
 
+/** A line for each ingredient, in order, and then the rest. */
+export function recipeLines(recipe: RecipeInputs): CostLine[] {
+  return [
+    ...recipe.ingredients.map((row): CostLine => ({ part: 'ingredients', cost: rowCost(row) })),
+    { part: 'labour', cost: labourCost(recipe) },
+    { part: 'overhead', cost: exact(recipe.overhead) },
+  ];
+}
+
 export function recipeCost(recipe: RecipeInputs): Cost {
-  return sumCosts([...recipe.ingredients.map(rowCost), exact(recipe.overhead), labourCost(recipe)]);
+  return totalCost(recipeLines(recipe));
 }
 
 /** The base recipe adds its cost, never its margin. */
-export function baseCost({ base, baseServings }: Pick<DesignInputs, 'base' | 'baseServings'>): Cost {
-  if (!base) return exact(0);
+function baseLine(base: RecipeInputs, servings = base.servings): CostLine {
   const batch = recipeCost(base);
-  return isGap(batch) ? batch : batch.div(base.servings).mul(baseServings ?? base.servings);
+  return { part: 'base', cost: isGap(batch) ? batch : batch.div(base.servings).mul(servings) };
+}
+
+/** A line for each component, in order, and then the rest. */
+export function designLines(design: DesignInputs): CostLine[] {
+  return [
+    ...design.components.map((row): CostLine => ({ part: row.category ?? 'other', cost: rowCost(row) })),
+    ...(design.base ? [baseLine(design.base, design.baseServings)] : []),
+    { part: 'labour', cost: labourCost(design) },
+  ];
 }
 
 export function designCost(design: DesignInputs): Cost {
-  return sumCosts([...design.components.map(rowCost), baseCost(design), labourCost(design)]);
+  return totalCost(designLines(design));
 }

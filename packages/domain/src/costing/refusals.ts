@@ -1,1 +1,1 @@
-export const COSTING_REFUSALS = {} as const;
+export const COSTING_REFUSALS = { 'costed-item-missing': () => 'That stock item has been deleted.' } as const;

@@ -1,7 +1,8 @@
-import type { Recipe } from '@baker/domain';
+import { type MissingWeight, type Recipe, Refusal } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { withUnits } from '../costing/row-units';
 import { designsOn } from '../costing/uses';
+import { readRecord, requireBusiness } from '../records/read';
 import { writeRecord, writeTombstone } from '../records/write';
 
 /** Saving brings back a recipe that another phone deleted while it was being edited. */
@@ -15,4 +16,19 @@ export async function deleteRecipe(context: CommandContext, id: string): Promise
   const usedIn = (await designsOn(context, [id])).map((design) => design.name);
   if (usedIn.length === 0) await writeTombstone(context, 'recipes', id);
   return { usedIn };
+}
+
+export type GapAnswer = { value: string } & (
+  { gap: 'hourlyRate' } | { gap: 'packPrice' | MissingWeight; stockItemId: string }
+);
+
+/** Gives the business or a stock item the one figure that a cost was waiting for. */
+export async function fillGap(context: CommandContext, answer: GapAnswer): Promise<void> {
+  const change = { [answer.gap]: answer.value };
+  if (answer.gap === 'hourlyRate') {
+    return writeRecord(context, 'businesses', { ...(await requireBusiness(context)), ...change });
+  }
+  const item = await readRecord(context, 'stockItems', answer.stockItemId);
+  if (!item || item.deletedAt !== undefined) throw new Refusal('costed-item-missing');
+  return writeRecord(context, 'stockItems', { ...item, ...change });
 }

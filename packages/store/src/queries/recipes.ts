@@ -19,6 +19,8 @@ export function recipeNames(context: QueryContext): Promise<{ id: string; name: 
   return byName(context, 'recipes').select(['id', 'name']).$narrowType<{ name: string }>().execute();
 }
 
+/** Null for one that is deleted or has not arrived. */
 export async function recipe(context: QueryContext, id: string): Promise<Recipe | null> {
-  return (await readRecord(context, 'recipes', id)) ?? null;
+  const found = await readRecord(context, 'recipes', id);
+  return found && found.deletedAt === undefined ? found : null;
 }

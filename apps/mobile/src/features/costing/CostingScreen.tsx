@@ -7,11 +7,12 @@ import { SearchBox } from '@/components/SearchBox';
 import { StockList } from '@/features/stock';
 import { type TabRoutes, useGo } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
-import { RecipeList } from './recipes/RecipeList';
+import { DesignList, RecipeList } from './lists/ProductLists';
 
 const LISTS = [
-  { value: 'recipes', label: 'Recipes' },
-  { value: 'stock', label: 'Stock' },
+  { value: 'recipes', label: 'Recipes', List: RecipeList, form: 'RecipeForm', create: 'New recipe' },
+  { value: 'designs', label: 'Designs', List: DesignList, form: 'DesignForm', create: 'New design' },
+  { value: 'stock', label: 'Stock', List: StockList, form: 'StockForm', create: 'New stock item' },
 ] as const;
 
 export function CostingScreen({
@@ -20,45 +21,28 @@ export function CostingScreen({
 }: BottomTabScreenProps<TabRoutes, 'Costing'>): ReactElement {
   const go = useGo();
   const [search, setSearch] = useState('');
-  const { list = 'recipes', filter = 'all' } = route.params ?? {};
-  const isStock = list === 'stock';
-  const shared = {
-    search,
-    onCreate: () => go.navigate(isStock ? 'StockForm' : 'RecipeForm', { id: newId() }),
-    header: (
-      <>
-        <Choices
-          label="Show"
-          choices={LISTS}
-          value={list}
-          onChange={(chosen) => navigation.setParams({ list: chosen })}
-        />
-        <SearchBox label="Search by name" value={search} onChange={setSearch} />
-      </>
-    ),
-  };
+  const { list, filter = 'all' } = route.params ?? {};
+  const { value, List, form, create } = LISTS.find((choice) => choice.value === list) ?? LISTS[0];
+  const onCreate = (): void => go.navigate(form, { id: newId() });
   return (
-    <Screen
-      fixed
-      title="Costing"
-      tools={
-        <RoundButton
-          filled
-          label={isStock ? 'New stock item' : 'New recipe'}
-          icon="add"
-          onPress={shared.onCreate}
-        />
-      }
-    >
-      {isStock ? (
-        <StockList
-          {...shared}
-          filter={filter}
-          onFilter={(chosen) => navigation.setParams({ filter: chosen })}
-        />
-      ) : (
-        <RecipeList {...shared} />
-      )}
+    <Screen fixed title="Costing" tools={<RoundButton filled label={create} icon="add" onPress={onCreate} />}>
+      <List
+        search={search}
+        filter={filter}
+        onFilter={(chosen) => navigation.setParams({ filter: chosen })}
+        onCreate={onCreate}
+        header={
+          <>
+            <Choices
+              label="Show"
+              choices={LISTS}
+              value={value}
+              onChange={(chosen) => navigation.setParams({ list: chosen, filter: undefined })}
+            />
+            <SearchBox label="Search by name" value={search} onChange={setSearch} />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,70 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { namedChoices } from '@/components/Choices';
+import { Row, Stack } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { useAttempt } from '@/data/failure';
+import { useRead, useStore } from '@/data/store';
+import { obstacleText } from '@/features/repricing';
+import { PickerEntry } from '@/forms/ChoiceEntry';
+import { BesideField } from '@/forms/Labelled';
+import { NumberEntry } from '@/forms/TextEntry';
+import { useGo } from '@/navigation/routes';
+import { LineCost } from '../editor/LineCost';
+import type { TypedCosting } from '../editor/typed-costing';
+import { useCostView } from '../pricing/LivePricing';
+
+function BaseGap({ id }: { id: string }): ReactNode {
+  const go = useGo();
+  const gap = useCostView().lines.get('base')?.gap;
+  if (gap === undefined) return null;
+  if (gap === 'recipe') return <Notice tone="warning" message={`${obstacleText(gap)} Choose another.`} />;
+  return (
+    <Notice tone="warning" message="The base recipe’s cost is incomplete.">
+      <Button kind="secondary" label="Finish the recipe" onPress={() => go.navigate('RecipeForm', { id })} />
+    </Notice>
+  );
+}
+
+export function BaseRecipeFields(): ReactElement {
+  const store = useStore();
+  const attempt = useAttempt();
+  const { getValues, setValue } = useFormContext<TypedCosting>();
+  const baseId = useWatch<TypedCosting, 'baseRecipeId'>({ name: 'baseRecipeId' });
+  const names = useRead('recipeNames').data;
+  const choices = useMemo(() => [{ value: '', label: 'None' }, ...namedChoices(names ?? [])], [names]);
+
+  const suggestServings = async (id: string): Promise<void> => {
+    const servings = (await store.query('recipe', id))?.servings;
+    if (servings !== undefined && getValues('servings') !== '') return;
+    setValue('servings', String(servings ?? ''), { shouldDirty: true, shouldValidate: true });
+  };
+
+  return (
+    <>
+      <PickerEntry
+        name="baseRecipeId"
+        label="Base recipe"
+        hint="The cake underneath. Its cost is added, not its margin."
+        choices={choices}
+        onChosen={(id) => attempt(() => suggestServings(id))}
+      />
+      {baseId !== '' && (
+        <>
+          <Row top>
+            <Stack grow>
+              <NumberEntry name="servings" label="Servings" keyboardType="number-pad" />
+            </Stack>
+            <Stack grow>
+              <BesideField>
+                <LineCost id="base" />
+              </BesideField>
+            </Stack>
+          </Row>
+          <BaseGap id={baseId} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import { type Money, tidyPrices } from '@baker/domain';
+import { type ReactElement, useEffect } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { Pair, Row, Stack } from '@/components/layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { MoneyEntry } from '@/forms/TextEntry';
+import { radius, size, space, themedStyles } from '@/theme';
+import type { TypedCosting } from '../editor/typed-costing';
+import { NO_FIGURE } from '../words';
+import { useCostView, usePriceView, useSources } from './LivePricing';
+
+const OWN_FIELDS = ['ownPrice', 'ownPerServing'] as const;
+type OwnField = (typeof OWN_FIELDS)[number];
+
+function useSetOwnPrice(): (name: OwnField, typed: string) => void {
+  const { setValue, getFieldState } = useFormContext<TypedCosting>();
+  return (name, typed) =>
+    setValue(name, typed, { shouldDirty: true, shouldValidate: getFieldState(name).invalid });
+}
+
+/** There is one own price, so filling either field empties the other. */
+function useOneOwnPrice(): void {
+  const { subscribe } = useFormContext<TypedCosting>();
+  const set = useSetOwnPrice();
+  useEffect(() =>
+    subscribe({
+      name: OWN_FIELDS,
+      exact: true,
+      formState: { values: true },
+      callback: ({ name, values }) => {
+        if (OWN_FIELDS.every((own) => values[own] !== ''))
+          set(name === 'ownPrice' ? 'ownPerServing' : 'ownPrice', '');
+      },
+    }),
+  );
+}
+
+function TidyRow({
+  name,
+  label,
+  servings,
+}: {
+  name: OwnField;
+  label: string;
+  servings: number | undefined;
+}): ReactElement {
+  const styles = useStyles();
+  const set = useSetOwnPrice();
+  const { format } = useSources();
+  const { price, own } = usePriceView();
+  const offered: Money[] =
+    price && servings !== undefined ? tidyPrices(price.sellPrice, servings, format.currency) : [];
+  const charged = name === 'ownPrice' ? price?.charged : price?.chargedPerServing;
+  return (
+    <Row gap="xs" style={styles.tidyRow}>
+      <Text type="caption" tone="muted" style={styles.tidyLabel}>
+        {label}
+      </Text>
+      {offered.length === 0 && <Text tone="muted">{NO_FIGURE}</Text>}
+      {offered.map((amount, position) => {
+        const chosen = own === name && amount === charged;
+        return (
+          <Tappable
+            key={position}
+            aria-label={`Charge ${format.money(amount)} ${label.toLowerCase()}`}
+            onPress={() => set(name, format.typedMoney(amount))}
+            style={[styles.tidy, chosen && styles.chosen]}
+          >
+            <Text figures type="label" tone={chosen ? 'onAccent' : 'accent'} align="center">
+              {format.typedMoney(amount)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function OwnPrice(): ReactElement {
+  const styles = useStyles();
+  const set = useSetOwnPrice();
+  const { format, kind } = useSources();
+  const { hasServings, servings } = useCostView();
+  const { price, own } = usePriceView();
+  useOneOwnPrice();
+  // The field that is not in use shows what the other comes to.
+  const placeholder = (amount: Money | undefined): string =>
+    own && amount !== undefined ? format.typedMoney(amount) : 'Optional';
+  const whole = <MoneyEntry name="ownPrice" label="Own price" placeholder={placeholder(price?.charged)} />;
+  return (
+    <Stack gap="xs">
+      {hasServings || own === 'ownPerServing' ? (
+        <Pair narrow>
+          {whole}
+          <MoneyEntry
+            name="ownPerServing"
+            label="Or a serving"
+            spoken="Own price a serving"
+            placeholder={placeholder(price?.chargedPerServing)}
+          />
+        </Pair>
+      ) : (
+        whole
+      )}
+      <Row apart gap="none" style={styles.tidyRow}>
+        <Text type="tag" tone="second">
+          Round up to
+        </Text>
+        {own && <Button kind="quiet" label="Follow margin" onPress={() => set(own, '')} />}
+      </Row>
+      <TidyRow name="ownPrice" label={kind === 'recipe' ? 'A batch' : 'In all'} servings={1} />
+      {hasServings && <TidyRow name="ownPerServing" label="A serving" servings={servings} />}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tidyRow: { minHeight: size.touch, flexWrap: 'wrap' },
+  tidyLabel: { minWidth: space.xxl * 2 },
+  tidy: {
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.inset,
+  },
+  chosen: { borderColor: palette.accent, backgroundColor: palette.accent },
+}));

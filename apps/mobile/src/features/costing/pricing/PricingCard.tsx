@@ -1,0 +1,114 @@
+import type { Money } from '@baker/domain';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Card } from '@/components/Card';
+import { FigureBlock } from '@/components/Figures';
+import { Row, Stack } from '@/components/layout';
+import { StatusPill } from '@/components/StatusPill';
+import { Text } from '@/components/Text';
+import { NumberEntry } from '@/forms/TextEntry';
+import { space, typeScale } from '@/theme';
+import { profitTone } from '../price-status';
+import { NO_FIGURE } from '../words';
+import { useCostView, usePriceView, useSources } from './LivePricing';
+import { MarginSlider } from './MarginSlider';
+import { OwnPrice } from './OwnPrice';
+import { PriceSplit } from './PriceSplit';
+
+function useShownMoney(): (amount: Money | undefined) => string {
+  const { format } = useSources();
+  return (amount) => (amount === undefined ? NO_FIGURE : format.money(amount));
+}
+
+function SellPrice(): ReactElement {
+  const shown = useShownMoney();
+  const { kind } = useSources();
+  const { hasServings } = useCostView();
+  const { price, status } = usePriceView();
+  return (
+    <Stack gap="sm">
+      <Row apart gap="sm" style={styles.head}>
+        <Text type="heading" role="heading" aria-level={2}>
+          Your price
+        </Text>
+        {status && <StatusPill {...status} />}
+      </Row>
+      <Row apart style={styles.onBaseline}>
+        <FigureBlock
+          type="hero"
+          label={kind === 'recipe' ? 'Sell price a batch' : 'Sell price'}
+          value={shown(price?.charged)}
+        />
+        {hasServings && (
+          <FigureBlock
+            end
+            type="figure"
+            label="Sell price a serving"
+            value={shown(price?.chargedPerServing)}
+          />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+/** What the margin moves: the profit, or under an own price the figure that it is held against. */
+function MarginOutcome(): ReactElement {
+  const shown = useShownMoney();
+  const { price, own } = usePriceView();
+  return own ? (
+    <FigureBlock end type="figure" label="Your margin gives" value={shown(price?.sellPrice)} />
+  ) : (
+    <FigureBlock
+      end
+      type="figure"
+      label="Profit"
+      value={shown(price?.profit)}
+      tone={price && profitTone(price)}
+    />
+  );
+}
+
+function Sentence(): ReactElement {
+  const { price, sentence, status } = usePriceView();
+  return (
+    <Text aria-live="polite" tone={status?.tone ?? (price ? 'second' : 'bad')} style={styles.twoLines}>
+      {sentence}
+    </Text>
+  );
+}
+
+/** It keeps its height as figures come and go, so that the fields below it do not move under the thumb. */
+export const PricingCard = memo(function PricingCard() {
+  return (
+    <>
+      <Card edge="accent" testID="price-card">
+        <SellPrice />
+        <Stack gap="xs">
+          <Row apart top>
+            <Stack style={styles.margin}>
+              <NumberEntry name="marginPct" label="Margin" after="%" />
+            </Stack>
+            <Stack style={styles.besideMargin}>
+              <MarginOutcome />
+            </Stack>
+          </Row>
+          <MarginSlider />
+        </Stack>
+        <Sentence />
+        <Divider />
+        <OwnPrice />
+      </Card>
+      <PriceSplit />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  head: { minHeight: typeScale.figure.lineHeight },
+  onBaseline: { alignItems: 'flex-end' },
+  margin: { flexGrow: 1, flexBasis: 100, maxWidth: 157 },
+  besideMargin: { paddingTop: space.xl },
+  twoLines: { minHeight: typeScale.body.lineHeight * 2 },
+});
