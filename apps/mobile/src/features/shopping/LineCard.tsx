@@ -36,9 +36,7 @@ export function LineCard({ row }: { row: ShoppingRow }): ReactElement {
               <Text type="strong" struck={checked} tone={checked ? 'muted' : 'text'}>
                 {label}
               </Text>
-              <Text figures tone="second">
-                {amount}
-              </Text>
+              <Text tone="second">{amount}</Text>
             </Stack>
           </Row>
         </Tappable>

@@ -1,5 +1,14 @@
-import { field, type Formatter, type Measure, MEASURES, measuresFor, type StockItem } from '@baker/domain';
+import {
+  field,
+  type Formatter,
+  type Measure,
+  measureName,
+  MEASURES,
+  measuresFor,
+  type StockItem,
+} from '@baker/domain';
 import { type ReactElement, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Pair } from '@/components/layout';
 import { PickerEntry } from '@/forms/ChoiceEntry';
@@ -16,8 +25,13 @@ export function amountInputs(format: Formatter): {
 
 /** A form's `quantity`, and its `unit` where the item can be measured in more than one. */
 export function AmountFields({ item }: { item: StockItem | undefined }): ReactElement {
-  const units = useMemo(() => measureChoices(item ? measuresFor(item) : []), [item]);
-  if (units.length <= 1) return <QuantityEntry name="quantity" label="Quantity" after={item?.unit} />;
+  const unit = useWatch<{ unit: Measure }, 'unit'>({ name: 'unit' });
+  // The form's own unit stays in sight, also when the item has since changed to another kind.
+  const units = useMemo(
+    () => measureChoices([...new Set([...(item ? measuresFor(item) : []), unit])]),
+    [item, unit],
+  );
+  if (units.length <= 1) return <QuantityEntry name="quantity" label="Quantity" after={measureName(unit)} />;
   return (
     <Pair narrow>
       <QuantityEntry name="quantity" label="Quantity" />
