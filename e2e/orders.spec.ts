@@ -78,7 +78,7 @@ test('acceptance check 3: four taps on Advance deliver an order, and Back return
 });
 
 test('an order is priced from a recipe, quoted, invoiced and paid', async ({ baker }) => {
-  await baker.start({ 'Tax %': '10' });
+  await baker.start({ 'Usual tax': '10' });
   await addScones(baker);
   await baker.tap('Add your first order');
   await baker.tap('Add a recipe or design');
