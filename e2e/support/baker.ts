@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 export const PASSWORD = 'sourdough starter';
+const IN_SETTINGS = ['Business settings', 'Sign out', 'Delete account'];
 
 /** Uses the app as a baker does: by what is in sight, and by the words on it. */
 export class Baker {
@@ -68,6 +69,7 @@ export class Baker {
 
   async more(name: string) {
     await this.tab('More');
+    if (IN_SETTINGS.includes(name)) await this.tap(/^Settings/);
     await this.tap(new RegExp(`^${name}`));
   }
 

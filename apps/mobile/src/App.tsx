@@ -8,8 +8,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QuestionLayer } from '@/components/QuestionLayer';
 import { Toasts } from '@/components/toast';
 import { watchClock } from '@/data/today';
-import { confirmSession, restoreSession, SignInScreen, useSession } from '@/features/account';
-import { useConnection, watchConnection } from '@/platform/connection';
+import { restoreSession, SignInScreen, useSession } from '@/features/account';
+import { watchConnection } from '@/platform/connection';
 import { AccountData } from '@/providers/AccountData';
 import { FONT_FILES, PAPER_THEMES, useScheme } from '@/theme';
 
@@ -17,7 +17,6 @@ void preventAutoHideAsync();
 
 export function App(): ReactElement {
   const session = useSession();
-  const isOnline = useConnection(({ state }) => state === 'online');
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = (fontsLoaded || fontError !== null) && session.state !== 'restoring';
 
@@ -27,9 +26,6 @@ export function App(): ReactElement {
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);
-  useEffect(() => {
-    if (isOnline && isReady) void confirmSession();
-  }, [isOnline, isReady]);
 
   return (
     <GestureHandlerRootView>
@@ -37,13 +33,9 @@ export function App(): ReactElement {
         <PaperProvider theme={PAPER_THEMES[useScheme()]}>
           <StatusBar style="auto" />
           <QuestionLayer>
-            {isReady && session.state === 'signedOut' && <SignInScreen endedFor={session.endedFor} />}
+            {isReady && session.state === 'signedOut' && <SignInScreen ended={session.ended} />}
             {isReady && session.state === 'signedIn' && (
-              <AccountData
-                key={session.signIn.account.id}
-                signIn={session.signIn}
-                followLink={session.restored}
-              />
+              <AccountData key={session.account.id} session={session} />
             )}
             <Toasts />
           </QuestionLayer>

@@ -12,13 +12,25 @@ export const ACCOUNT = { id: '0b9d6c1e-51f4-4c57-8a39-6f2f6d0c7a11', email: 'ros
 export const SIGN_IN = { accessToken: 'access', refreshToken: 'refresh', account: ACCOUNT, series: '' };
 const PATIENCE = { timeout: 20_000 };
 
+/** Has the API answer each call with `[status, body]`, going by its method and path. Other calls fail. */
+export function serve(answers = {}) {
+  global.fetch = jest.fn(async (url, { method, body } = {}) => {
+    const answer = answers[`${method} ${/:4000([^?]*)/.exec(url)?.[1]}`];
+    if (!answer) throw new TypeError('Network request failed');
+    const [status, json] = await answer(typeof body === 'string' ? JSON.parse(body) : body);
+    return { status, headers: new Map([['content-type', 'application/json']]), json: async () => json };
+  });
+}
+
+beforeEach(() => serve());
+
 /** The account's books, for filling before the app opens and for checking afterwards. */
 export async function openBooks() {
   const file = fileNamed(databaseFileName(ACCOUNT.id));
   const books = await openStore({
     file,
     accountId: ACCOUNT.id,
-    series: '',
+    series: () => '',
     newId: randomUUID,
     clock: () => new Date(),
   });
@@ -32,6 +44,9 @@ export async function openBooks() {
     invoicePrefix: 'INV-',
     howToPay: 'Sort code 00-00-00',
   });
+  await books.transact(({ db, moment }) =>
+    db.updateTable('syncCursor').set({ syncedAt: moment.now }).execute(),
+  );
   return books;
 }
 
@@ -46,7 +61,7 @@ export async function addInvoice(books, unitPrice, client = {}) {
   return id;
 }
 
-/** Starts the whole app, with no connection. */
+/** Starts the whole app. It has no connection, unless `serve` has given it one. */
 export async function launch({ signedIn = true } = {}) {
   if (signedIn) {
     keychain.set('sign-in', JSON.stringify(SIGN_IN));

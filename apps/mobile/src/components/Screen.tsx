@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, raised, size, space, themedStyles } from '@/theme';
@@ -26,6 +26,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** What the app has to say at the top of any screen, such as a conflict on its record. */
+export const ScreenNoticesContext = createContext<ReactNode>(null);
+
 /** The room that scrolling content leaves for the floating tab bar or the home bar. */
 export function useBottomClearance(): number {
   const underTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -38,6 +41,7 @@ export function Screen(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const navigation = use(NavigationContext);
+  const notices = use(ScreenNoticesContext);
   const isPushed = use(NavigationRouteContext) !== undefined && use(BottomTabBarHeightContext) === undefined;
 
   return (
@@ -49,9 +53,13 @@ export function Screen(props: Props): ReactElement {
         {tools}
       </Row>
       {fixed ? (
-        <View style={styles.fixed}>{children}</View>
+        <View style={styles.fixed}>
+          <View style={styles.fixedNotices}>{notices}</View>
+          {children}
+        </View>
       ) : (
         <FormScroll style={[styles.content, { paddingBottom: actions ? space.lg : clearance }]}>
+          {notices}
           {children}
         </FormScroll>
       )}
@@ -87,6 +95,7 @@ const useStyles = themedStyles((palette) => ({
   header: { ...column, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
   pushedHeader: { paddingLeft: space.xs, paddingRight: space.sm, paddingTop: space.sm },
   fixed: { ...column, flex: 1 },
+  fixedNotices: { gap: space.sm, paddingHorizontal: space.lg },
   content: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
   foot: { ...column, paddingHorizontal: space.lg, paddingTop: space.xs },
   pill: { ...raised(palette), borderRadius: radius.xl + radius.md, padding: radius.sm },

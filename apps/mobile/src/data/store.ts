@@ -1,4 +1,4 @@
-import type { QueryInput, QueryName, QueryResult, Store } from '@baker/store';
+import type { QueryInput, QueryName, QueryResult, Store, Syncer } from '@baker/store';
 import { keepPreviousData, QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useLayoutEffect, useState } from 'react';
 import type { Loadable } from '@/components/Loaded';
@@ -12,10 +12,18 @@ export function useStore(): Store {
   return store;
 }
 
+export const SyncerContext = createContext<Syncer | null>(null);
+
+export function useSyncer(): Syncer {
+  const syncer = use(SyncerContext);
+  if (!syncer) throw new Error('This screen needs a signed-in account.');
+  return syncer;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
-    // SQLite needs no network, and changes only by a command. Nothing is kept for a screen that has
-    // closed, so a form never opens on an old copy of its record.
+    // SQLite needs no network, and changes only by a command or a pull. Nothing is kept for a screen
+    // that has closed, so a form never opens on an old copy of its record.
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
   });
 }
@@ -52,18 +60,24 @@ export function usePagedRead<Name extends PagedName>(
   return { data: data as QueryResult<Name> | undefined, error, refetch, loadMore };
 }
 
+export function rereadAll(client: QueryClient): void {
+  // Reads take turns, and the newest are those of the screen in front.
+  for (const { queryKey } of client.getQueryCache().getAll().reverse()) {
+    void client.invalidateQueries({ queryKey, exact: true });
+  }
+}
+
 /** Runs a command, after which every open screen reads again, so that no two can disagree. */
 export function useRun(): Store['run'] {
   const store = useStore();
   const client = useQueryClient();
+  const syncer = useSyncer();
   return (name, input) => {
     const running = store.run(name, input);
     const announce = (): void => {
       buzz('Success');
-      // Reads take turns, and the newest are those of the screen in front.
-      for (const { queryKey } of client.getQueryCache().getAll().reverse()) {
-        void client.invalidateQueries({ queryKey, exact: true });
-      }
+      rereadAll(client);
+      syncer.soon();
     };
     // The caller is the one to report a failure.
     running.then(announce, () => undefined);

@@ -17,17 +17,25 @@ function holdPoolUntilTabCloses(): Promise<void> {
   });
 }
 
+function claimedNames(): string[] {
+  return JSON.parse(localStorage.getItem(NAMES_KEY) ?? '[]') as string[];
+}
+
 export async function claimDatabase(name: string): Promise<void> {
   if (!isSecureContext)
     throw new Error('A browser keeps data only on localhost or over https. Open the app there.');
   if (!holdsPool) await holdPoolUntilTabCloses();
   holdsPool = true;
 
-  const names = new Set([...(JSON.parse(localStorage.getItem(NAMES_KEY) ?? '[]') as string[]), name]);
+  const names = new Set([...claimedNames(), name]);
   if (names.size > MOST_DATABASES) {
     throw new Error(
       `One browser holds at most ${MOST_DATABASES} accounts. Use another browser profile for this one.`,
     );
   }
   localStorage.setItem(NAMES_KEY, JSON.stringify([...names]));
+}
+
+export function releaseDatabase(name: string): void {
+  localStorage.setItem(NAMES_KEY, JSON.stringify(claimedNames().filter((claimed) => claimed !== name)));
 }

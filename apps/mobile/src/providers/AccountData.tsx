@@ -1,20 +1,16 @@
-import type { SignIn } from '@baker/domain';
 import { databaseFileName, openStore, type Store } from '@baker/store';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button } from '@/components/Button';
-import { type Loadable, NotLoaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
-import { BusinessContext } from '@/data/business';
-import { useAttempt } from '@/data/failure';
-import { createQueryClient, StoreContext, useRead } from '@/data/store';
-import { signOut } from '@/features/account';
-import { SetupScreen } from '@/features/business';
-import { Navigator } from '@/navigation/Navigator';
+import type { Loadable } from '@/components/Loaded';
+import { PhotoOwnerContext } from '@/data/photos';
+import { createQueryClient, StoreContext } from '@/data/store';
+import { type SignedIn, SignedInContext } from '@/features/account';
+import { Syncing } from '@/features/sync';
 import { openDatabaseFile } from '@/platform/database';
 import { newId } from '@/platform/ids';
+import { BusinessGate, Opening } from './BusinessGate';
 
-function useOpenStore(accountId: string, series: string): Loadable<Store> {
+function useOpenStore({ account: { id: accountId }, series }: SignedIn): Loadable<Store> {
   const [attempts, setAttempts] = useState(0);
   const [outcome, setOutcome] = useState<{ data?: Store; error?: Error }>({});
   useEffect(() => {
@@ -31,40 +27,25 @@ function useOpenStore(accountId: string, series: string): Loadable<Store> {
   return { data: outcome.data, error: outcome.error ?? null, refetch: () => setAttempts(attempts + 1) };
 }
 
-function SignOutButton(): ReactElement {
-  const attempt = useAttempt();
-  return <Button kind="quiet" label="Sign out" onPress={() => attempt(signOut)} />;
-}
-
-function Opening({ query }: { query: Loadable<unknown> }): ReactElement {
-  return (
-    <Screen title="Home Baker" tools={query.error && <SignOutButton />}>
-      <NotLoaded query={query} />
-    </Screen>
-  );
-}
-
-function BusinessGate({ followLink }: { followLink: boolean }): ReactElement {
-  const query = useRead('business');
-  if (query.data === undefined) return <Opening query={query} />;
-  if (query.data === null) return <SetupScreen tools={<SignOutButton />} />;
-  return (
-    <BusinessContext value={query.data}>
-      <Navigator followLink={followLink} />
-    </BusinessContext>
-  );
-}
-
 /** Opens the account's own database. Give it the account as its key, so that nothing cached outlives a sign-in. */
-export function AccountData({ signIn, followLink }: { signIn: SignIn; followLink: boolean }): ReactElement {
+export function AccountData({ session }: { session: SignedIn }): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const opened = useOpenStore(signIn.account.id, signIn.series ?? '');
-  if (!opened.data) return <Opening query={opened} />;
+  const opened = useOpenStore(session);
   return (
-    <StoreContext value={opened.data}>
-      <QueryClientProvider client={queryClient}>
-        <BusinessGate followLink={followLink} />
-      </QueryClientProvider>
-    </StoreContext>
+    <SignedInContext value={session}>
+      {opened.data ? (
+        <StoreContext value={opened.data}>
+          <PhotoOwnerContext value={session.account.id}>
+            <QueryClientProvider client={queryClient}>
+              <Syncing>
+                <BusinessGate />
+              </Syncing>
+            </QueryClientProvider>
+          </PhotoOwnerContext>
+        </StoreContext>
+      ) : (
+        <Opening query={opened} />
+      )}
+    </SignedInContext>
   );
 }

@@ -8,7 +8,14 @@ export function fileNamed(name) {
   return files.get(name);
 }
 
+const connected = new Set();
+
 export async function openDatabaseAsync(name) {
-  const { all, close } = fileNamed(name);
-  return { getAllAsync: all, closeAsync: close };
+  connected.add(name);
+  return { getAllAsync: fileNamed(name).all, closeAsync: async () => void connected.delete(name) };
+}
+
+export async function deleteDatabaseAsync(name) {
+  if (connected.has(name)) throw new Error('The database is open');
+  if (!files.delete(name)) throw new Error('The database does not exist');
 }

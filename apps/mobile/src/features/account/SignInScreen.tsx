@@ -1,5 +1,4 @@
-import { type Credentials, credentialsSchema } from '@baker/domain';
-import { ApiError } from '@baker/store';
+import { type Account, type Credentials, credentialsSchema } from '@baker/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -9,39 +8,63 @@ import { Card } from '@/components/Card';
 import { Choices } from '@/components/Choices';
 import { Stack } from '@/components/layout';
 import { Notice } from '@/components/Notice';
+import { confirm } from '@/components/overlays';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { TextEntry } from '@/forms/TextEntry';
-import { useSubmit } from '@/forms/useSubmit';
+import { toastDone } from '@/components/toast';
+import { useAttempt } from '@/data/failure';
 import { space } from '@/theme';
 import logo from '../../../assets/splash.png';
-import { enter } from './session';
+import { EmailEntry, PasswordEntry, SendButton, useServerCall } from './form-parts';
+import { ResetScreen } from './ResetScreen';
+import { enter, removeAccountData } from './session';
 
 const WAYS = [
   { value: 'logIn', label: 'I have an account' },
   { value: 'signUp', label: 'I am new' },
 ] as const;
 
-export function SignInScreen({ endedFor }: { endedFor?: string }): ReactElement {
-  const [way, setWay] = useState<'logIn' | 'signUp'>('logIn');
-  const [passwordShown, setPasswordShown] = useState(false);
+/** A phone cannot tell a deleted account from a changed password, so the baker decides what becomes of its data. */
+function EndedNotice({ account }: { account: Account }): ReactElement {
+  const attempt = useAttempt();
+  const remove = async (): Promise<void> => {
+    const sure = await confirm({
+      title: 'Remove your work from this phone?',
+      message: `Do this if you have deleted the account ${account.email}. Anything that was not synced is lost for good.`,
+      yes: 'Remove it',
+      danger: true,
+    });
+    if (!sure) return;
+    await removeAccountData(account);
+    toastDone('Removed from this phone');
+  };
+  return (
+    <Notice tone="second" message="Your sign-in has ended. Sign in again: your work is still on this phone.">
+      <Button kind="quiet" label="I deleted this account" onPress={() => attempt(remove)} />
+    </Notice>
+  );
+}
+
+export function SignInScreen({ ended }: { ended?: Account }): ReactElement {
+  const [way, setWay] = useState<'logIn' | 'signUp' | 'reset'>('logIn');
   const form = useForm<Credentials>({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: endedFor ?? '', password: '' },
+    defaultValues: { email: ended?.email ?? '', password: '' },
   });
-  const { submit, busy, failure } = useSubmit(form);
-  const [unanswered, setUnanswered] = useState(false);
-  const go = (): void =>
-    submit(async (credentials) => {
-      try {
-        await enter(way, credentials);
-      } catch (error) {
-        setUnanswered(error instanceof ApiError && error.status === undefined);
-        throw error;
-      }
-    });
   const isNew = way === 'signUp';
+  const call = useServerCall(form, (credentials) => enter(isNew ? 'signUp' : 'logIn', credentials));
 
+  if (way === 'reset') {
+    const signInWith = (credentials: Credentials): void => {
+      toastDone('Password changed');
+      form.reset(credentials);
+      setWay('logIn');
+      call.send();
+    };
+    return (
+      <ResetScreen email={form.getValues('email')} onDone={signInWith} onCancel={() => setWay('logIn')} />
+    );
+  }
   return (
     <Screen title="Home Baker" offlineMessage="Offline. Signing in needs a connection.">
       <Stack style={styles.welcome}>
@@ -50,45 +73,15 @@ export function SignInScreen({ endedFor }: { endedFor?: string }): ReactElement 
           Know what to charge, and what every client still owes.
         </Text>
       </Stack>
-      {endedFor !== undefined && (
-        <Notice
-          tone="second"
-          message="Your sign-in has ended. Sign in again: your work is still on this phone."
-        />
-      )}
+      {ended && <EndedNotice account={ended} />}
       <Card>
         <Choices label="Account" choices={WAYS} value={way} onChange={setWay} />
         <FormProvider {...form}>
-          <TextEntry
-            name="email"
-            label="Email"
-            keyboardType="email-address"
-            autoCapitalize="none"
-            autoComplete="email"
-            autoCorrect={false}
-          />
-          <TextEntry
-            name="password"
-            label="Password"
-            hint={isNew ? 'At least 8 characters.' : undefined}
-            secureTextEntry={!passwordShown}
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoComplete={isNew ? 'new-password' : 'current-password'}
-            onSubmitEditing={go}
-          />
+          <EmailEntry />
+          <PasswordEntry isNew={isNew} onSubmit={call.send} />
         </FormProvider>
-        {failure !== undefined && <Notice tone="bad" message={failure} />}
-        <Button
-          label={unanswered && failure !== undefined ? 'Try again' : isNew ? 'Create account' : 'Sign in'}
-          busy={busy}
-          onPress={go}
-        />
-        <Button
-          kind="quiet"
-          label={passwordShown ? 'Hide password' : 'Show password'}
-          onPress={() => setPasswordShown(!passwordShown)}
-        />
+        <SendButton call={call} label={isNew ? 'Create account' : 'Sign in'} />
+        {!isNew && <Button kind="quiet" label="Forgot your password?" onPress={() => setWay('reset')} />}
       </Card>
     </Screen>
   );

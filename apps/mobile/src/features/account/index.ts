@@ -1,2 +1,4 @@
-export { confirmSession, restoreSession, signOut, useSession } from './session';
+export { ACCOUNT_SCREENS } from './screens';
+export { restoreSession, type SignedIn, SignedInContext, useSession, useSignedIn } from './session';
 export { SignInScreen } from './SignInScreen';
+export { SignOutButton, useSignOut } from './sign-out';

@@ -1,29 +1,13 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/LinkRow';
-import { confirm } from '@/components/overlays';
 import { Screen } from '@/components/Screen';
 import { useBusiness } from '@/data/business';
-import { useAttempt } from '@/data/failure';
-import { signOut, useSession } from '@/features/account';
+import { useSyncRemark } from '@/features/sync';
 import { useGo } from '@/navigation/routes';
-
-async function askAndSignOut(): Promise<void> {
-  const sure = await confirm({
-    title: 'Sign out?',
-    message:
-      'Your work is only on this phone. It stays here, and opens again when you sign in to this account.',
-    yes: 'Sign out',
-  });
-  if (sure) await signOut();
-}
 
 export function MoreScreen(): ReactElement {
   const go = useGo();
-  const attempt = useAttempt();
-  const email = useSession((session) =>
-    session.state === 'signedIn' ? session.signIn.account.email : undefined,
-  );
   return (
     <Screen title="More" subtitle={useBusiness().name}>
       <Card>
@@ -33,6 +17,20 @@ export function MoreScreen(): ReactElement {
           detail="Contact details, and what each one owes"
           onPress={() => go.navigate('Clients')}
         />
+        <LinkRow
+          icon="cart-outline"
+          label="Shopping list"
+          detail="What is running low"
+          onPress={() => go.navigate('Shopping')}
+        />
+        <LinkRow
+          icon="trending-up-outline"
+          label="Insights"
+          detail="Revenue, top clients and top products"
+          onPress={() => go.navigate('Insights')}
+        />
+      </Card>
+      <Card>
         <LinkRow
           icon="hourglass-outline"
           label="Owed to you"
@@ -48,16 +46,10 @@ export function MoreScreen(): ReactElement {
       </Card>
       <Card>
         <LinkRow
-          icon="storefront-outline"
-          label="Business settings"
-          detail="Margin, tax, numbers and how to pay"
-          onPress={() => go.navigate('Business')}
-        />
-        <LinkRow
-          icon="log-out-outline"
-          label="Sign out"
-          detail={email}
-          onPress={() => attempt(askAndSignOut)}
+          icon="settings-outline"
+          label="Settings"
+          detail={useSyncRemark() ?? 'Your business, sync and account'}
+          onPress={() => go.navigate('Settings')}
         />
       </Card>
     </Screen>

@@ -13,6 +13,7 @@ import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useFormat } from '@/data/business';
+import { useEditing } from '@/data/store';
 import { useToday } from '@/data/today';
 import { numberInput, orBlank, orZero } from '@/forms/inputs';
 import { type Submit, useSubmit } from '@/forms/useSubmit';
@@ -48,6 +49,7 @@ export function useHandover(start: Partial<TippedHandover> & Pick<Handover, 'met
   const format = useFormat();
   const today = useToday();
   const [opened] = useState(() => ({ id: start.id ?? newId(), now: new Date().toISOString() }));
+  useEditing(opened.id);
   const schema = useMemo(() => handoverForm(opened.id, format), [opened, format]);
   const form = useForm<Typed, unknown, TippedHandover>({
     mode: 'onTouched',

@@ -1,3 +1,8 @@
+import { ACCOUNT_SCREENS } from '@/features/account';
 import type { ScreenTable } from '@/navigation/routes';
+import { SettingsScreen } from './SettingsScreen';
 
-export const SETTINGS_SCREENS: ScreenTable = {};
+export const SETTINGS_SCREENS: ScreenTable = {
+  Settings: { screen: SettingsScreen, path: 'settings' },
+  ...ACCOUNT_SCREENS,
+};

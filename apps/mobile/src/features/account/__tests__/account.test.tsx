@@ -2,16 +2,22 @@ import { databaseFileName } from '@baker/store';
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 import { readDeviceId } from '@/platform/device-id';
-import { ACCOUNT, addInvoice, launch, openBooks, see, SIGN_IN, tap, type } from '../../../../test/phone';
+import {
+  ACCOUNT,
+  addInvoice,
+  launch,
+  openBooks,
+  see,
+  serve,
+  SIGN_IN,
+  tap,
+  type,
+} from '../../../../test/phone';
 import { keychain } from '../../../../test/stand-ins/secure-store';
 import { fileNamed } from '../../../../test/stand-ins/sqlite';
 
 test('signing up keeps the tokens in the keychain, and setup guesses the currency', async () => {
-  global.fetch = jest.fn(async () => ({
-    status: 201,
-    headers: new Map([['content-type', 'application/json']]),
-    json: async () => SIGN_IN,
-  }));
+  serve({ 'POST /auth/signup': () => [201, SIGN_IN] });
   await launch({ signedIn: false });
   await tap('I am new', 'radio');
   await type('Email', ' Rosa@Example.com ');

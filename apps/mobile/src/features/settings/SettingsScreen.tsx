@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { LinkRow } from '@/components/LinkRow';
+import { Screen } from '@/components/Screen';
+import { useSignedIn, useSignOut } from '@/features/account';
+import { NumberSeriesCard, ProblemsCard, SyncCard } from '@/features/sync';
+import { useGo } from '@/navigation/routes';
+
+export function SettingsScreen(): ReactElement {
+  const go = useGo();
+  const signOut = useSignOut();
+  const { account } = useSignedIn();
+  return (
+    <Screen title="Settings">
+      <Card>
+        <LinkRow
+          icon="storefront-outline"
+          label="Business settings"
+          detail="Logo, margin, tax, numbers and how to pay"
+          onPress={() => go.navigate('Business')}
+        />
+      </Card>
+      <SyncCard />
+      <ProblemsCard />
+      <NumberSeriesCard />
+      <Card>
+        <LinkRow icon="log-out-outline" label="Sign out" detail={account.email} onPress={signOut} />
+        <LinkRow
+          danger
+          icon="trash-outline"
+          label="Delete account"
+          detail="And all of its work, for good"
+          onPress={() => go.navigate('DeleteAccount')}
+        />
+      </Card>
+    </Screen>
+  );
+}

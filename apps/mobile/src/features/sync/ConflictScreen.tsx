@@ -1,0 +1,144 @@
+import type { ConflictDetail } from '@baker/store';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row, Stack } from '@/components/layout';
+import { NothingHere } from '@/components/NothingHere';
+import { confirm } from '@/components/overlays';
+import { Photo } from '@/components/Photo';
+import { Screen, ScreenOf } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { toastDone } from '@/components/toast';
+import { useFormat } from '@/data/business';
+import { useAttempt } from '@/data/failure';
+import { useRead, useRun } from '@/data/store';
+import { type RouteProps, useGo } from '@/navigation/routes';
+import { compareVersions } from './comparison';
+import type { Detail } from './record-details';
+import { recordTitle } from './record-title';
+import { momentText } from './sync-view';
+
+const TITLE = 'Two versions';
+const SIDES = { standing: 'In use', losing: 'The other' } as const;
+
+const CHOICES = {
+  dismissConflict: {
+    title: 'Keep the version in use?',
+    message: 'The other version is dropped, on all your phones.',
+    yes: 'Keep it',
+    done: 'Kept the version in use',
+  },
+  restoreConflict: {
+    title: 'Restore the other version?',
+    message: 'It replaces the whole of the version in use, on all your phones.',
+    yes: 'Restore it',
+    done: 'Restored the other version',
+  },
+} as const;
+
+function Value({ detail, side, testID }: { detail?: Detail; side?: string; testID?: string }): ReactElement {
+  const text = detail ? detail.text : 'None';
+  return (
+    <Stack grow gap="xs" testID={testID}>
+      {text !== undefined && (
+        <Text selectable figures type="label" tone={detail ? 'text' : 'muted'} accessibilityHint={side}>
+          {text}
+        </Text>
+      )}
+      {detail?.photoKey && <Photo photoKey={detail.photoKey} label={`${detail.label} photo`} />}
+    </Stack>
+  );
+}
+
+function DetailRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <Stack gap="none" testID={`detail-${label}`}>
+      <Text type="caption" tone="muted">
+        {label}
+      </Text>
+      <Row top>{children}</Row>
+    </Stack>
+  );
+}
+
+function Versions({ id, detail }: { id: string; detail: ConflictDetail }): ReactElement {
+  const go = useGo();
+  const run = useRun();
+  const format = useFormat();
+  const attempt = useAttempt();
+  const { different, same } = compareVersions(detail, format);
+  const sides = ['standing', 'losing'] as const;
+  const choose = (command: keyof typeof CHOICES): void =>
+    attempt(async () => {
+      const { done, ...question } = CHOICES[command];
+      if (!(await confirm(question))) return;
+      await run(command, id);
+      go.goBack();
+      toastDone(done);
+    });
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={recordTitle(detail.type, (detail.standing ?? detail.losing).record, format)}
+      actions={
+        <>
+          <Button grow label="Keep this one" onPress={() => choose('dismissConflict')} />
+          <Button grow kind="secondary" label="Restore the other" onPress={() => choose('restoreConflict')} />
+        </>
+      }
+    >
+      <Text tone="second">Two phones changed this before they had synced. The later change is in use.</Text>
+      <Card edge="warning" testID="differences">
+        <Row top>
+          {sides.map((side) => (
+            <Stack key={side} grow gap="none">
+              <Text type="heading">{SIDES[side]}</Text>
+              <Text type="caption" tone="muted">
+                {detail[side] ? momentText(detail[side].updatedAt, format) : 'Still arriving'}
+              </Text>
+            </Stack>
+          ))}
+        </Row>
+        {different.map((row) => (
+          <DetailRow key={row.key} label={row.label}>
+            {sides.map((side) => (
+              <Value key={side} testID={side} side={SIDES[side]} detail={row[side]} />
+            ))}
+          </DetailRow>
+        ))}
+        {different.length === 0 && <Text tone="second">Nothing that is shown here differs.</Text>}
+      </Card>
+      {same.length > 0 && (
+        <Card title="The same in both">
+          {same.map((row) => (
+            <DetailRow key={row.key} label={row.label}>
+              <Value detail={row.standing} />
+            </DetailRow>
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export function ConflictScreen({ route }: RouteProps<'Conflict'>): ReactElement {
+  const { id } = route.params;
+  return (
+    <ScreenOf title={TITLE} query={useRead('conflict', id)}>
+      {(detail) =>
+        detail ? (
+          <Versions id={id} detail={detail} />
+        ) : (
+          <Screen title={TITLE}>
+            <NothingHere
+              icon="checkmark-done-outline"
+              title="This is settled"
+              message="One version has been chosen."
+            />
+          </Screen>
+        )
+      }
+    </ScreenOf>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import { Button } from '@/components/Button';
+import { NothingHere } from '@/components/NothingHere';
+import { Screen } from '@/components/Screen';
+import { useSyncer } from '@/data/store';
+import { SignOutButton } from '@/features/account';
+import { useSyncStatus } from './status';
+import { progressText } from './sync-view';
+
+export function FirstSyncScreen(): ReactElement {
+  const syncer = useSyncer();
+  const { syncing, failure, progress } = useSyncStatus();
+  return (
+    <Screen
+      title="Home Baker"
+      tools={<SignOutButton />}
+      offlineMessage="Offline. The first sync needs a connection."
+    >
+      {failure === undefined || progress ? (
+        <NothingHere
+          icon="cloud-download-outline"
+          title="Bringing your work to this phone"
+          message={progress ? progressText(progress) : 'This happens once.'}
+        >
+          <ActivityIndicator aria-label="Syncing" />
+        </NothingHere>
+      ) : (
+        <NothingHere icon="cloud-offline-outline" title="Your work has not arrived yet" message={failure}>
+          <Button label="Try again" busy={syncing} onPress={() => void syncer.now()} />
+        </NothingHere>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Formatter } from '@baker/domain';
+import type { ConflictDetail, ConflictVersion } from '@baker/store';
+import { type Detail, recordDetails } from './record-details';
+
+export interface ComparedDetail {
+  key: string;
+  label: string;
+  standing?: Detail;
+  losing?: Detail;
+}
+
+export interface Comparison {
+  different: ComparedDetail[];
+  same: ComparedDetail[];
+}
+
+export function compareVersions(
+  { type, standing, losing, names }: ConflictDetail,
+  format: Formatter,
+): Comparison {
+  const rows = new Map<string, ComparedDetail>();
+  const add = (side: 'standing' | 'losing', version: ConflictVersion | undefined): void => {
+    for (const detail of version ? recordDetails(type, version.record, format, names) : []) {
+      const { label, key = label, text, photoKey } = detail;
+      rows.set(key, { ...rows.get(key), key, label, [side]: text || photoKey ? detail : undefined });
+    }
+  };
+  add('standing', standing);
+  add('losing', losing);
+
+  const all = [...rows.values()];
+  const differs = (row: ComparedDetail): boolean =>
+    row.standing?.text !== row.losing?.text || row.standing?.photoKey !== row.losing?.photoKey;
+  return {
+    different: all.filter(differs),
+    same: all.filter((row) => !differs(row) && row.standing !== undefined),
+  };
+}

@@ -1,0 +1,225 @@
+import {
+  documentTotals,
+  ENTRY_NAMES,
+  type Formatter,
+  logoKeyOf,
+  type Measure,
+  measureName,
+  METHOD_NAMES,
+  type RecordOf,
+  type RecordType,
+  type ShareType,
+  STAGE_NAMES,
+  STATUS_NAMES,
+  toMoney,
+  trial,
+} from '@baker/domain';
+import { dotted } from '@/components/words';
+import { momentText } from './sync-view';
+
+/** One thing that a record says. A row of a list has a `key`, by which it is found in the other version. */
+export interface Detail {
+  label: string;
+  key?: string;
+  text?: string;
+  photoKey?: string;
+}
+
+/** Each answers undefined for a field that was left blank. */
+function wording(format: Formatter, names: Record<string, string>): Wording {
+  const given =
+    <Value>(write: (value: Value) => string) =>
+    (value: Value | undefined) =>
+      value === undefined ? undefined : write(value);
+  return {
+    format,
+    money: given((text: string) => format.money(toMoney(text))),
+    price: given(format.finePrice),
+    number: given(format.number),
+    percent: given((text: string) => `${format.number(text)}%`),
+    day: given(format.day),
+    moment: given((instant: string) => momentText(instant, format)),
+    name: given((id: string) => names[id] ?? 'Not on this phone yet'),
+    amount: (quantity, unit) =>
+      quantity && [format.number(quantity), unit && measureName(unit)].filter(Boolean).join(' '),
+    share: (type, value) => (type === 'pct' ? `${format.number(value)}%` : format.finePrice(value)),
+  };
+}
+
+type Writer = (stored: string | undefined) => string | undefined;
+
+interface Wording extends Record<
+  'money' | 'price' | 'number' | 'percent' | 'day' | 'moment' | 'name',
+  Writer
+> {
+  format: Formatter;
+  amount: (quantity: string | undefined, unit: Measure | undefined) => string | undefined;
+  share: (type: ShareType, value: string) => string;
+}
+
+function fields(texts: Record<string, string | undefined>): Detail[] {
+  return Object.entries(texts).map(([label, text]) => ({ label, text }));
+}
+
+function capitalised(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+function pricing(priced: RecordOf<'recipes' | 'designs'>, say: Wording): Detail[] {
+  return fields({
+    'Minutes of work': say.number(priced.labourMinutes),
+    Margin: say.percent(priced.marginPct),
+    'Own price for the whole': say.money(priced.ownPrice),
+    'Own price is shown': priced.ownPricePer && 'For each serving',
+  });
+}
+
+const DETAILS: { [Type in RecordType]: (record: RecordOf<Type>, say: Wording) => Detail[] } = {
+  businesses: (business, say) => [
+    ...fields({
+      Name: business.name,
+      Currency: business.currency,
+      'Usual margin': say.percent(business.marginPct),
+      'Hourly rate': say.money(business.hourlyRate),
+      'Usual tax': say.percent(business.taxPct),
+      'Days to pay': String(business.termsDays),
+      'Invoice prefix': business.invoicePrefix,
+      'Quote prefix': business.quotePrefix,
+      'How to pay': business.howToPay,
+      'Address and contact': business.contactDetails,
+    }),
+    { label: 'Logo', photoKey: logoKeyOf(business) },
+  ],
+  clients: ({ name, phone, email, address, notes }) =>
+    fields({ Name: name, Phone: phone, Email: email, Address: address, Notes: notes }),
+  orders: (order, say) => [
+    ...fields({
+      Title: order.title,
+      Client: say.name(order.clientId),
+      Stage: STAGE_NAMES[order.stage],
+      Due: say.moment(order.dueAt),
+      Delivered: say.moment(order.deliveredAt),
+      'Delivery or pickup': capitalised(order.fulfilment),
+      'Delivery address': order.deliveryAddress,
+      Price: say.money(order.price),
+      Description: order.description,
+      Notes: order.notes,
+    }),
+    ...order.items.map(({ id, label, quantity, unitPrice }) => ({
+      label: 'Item',
+      key: id,
+      text: dotted(`${say.number(quantity)} × ${label}`, unitPrice && `${say.money(unitPrice)} each`),
+    })),
+  ],
+  documents: (document, say) => {
+    const { deposit } = document;
+    const total = trial(document, () => documentTotals(document, say.format.currency).total).result;
+    return [
+      ...fields({
+        Number: document.number,
+        Client: say.name(document.clientId),
+        // Whether it is paid comes from its payments, which are records of their own.
+        Status: ['unpaid', 'partial', 'paid'].includes(document.status)
+          ? 'Issued'
+          : STATUS_NAMES[document.status],
+        Total: total === undefined ? undefined : say.format.money(total),
+      }),
+      ...document.lines.map(({ id, description, quantity, unitPrice, photoKey }) => ({
+        label: 'Item',
+        key: id,
+        text: dotted(`${say.number(quantity)} × ${description}`, `${say.money(unitPrice)} each`),
+        photoKey,
+      })),
+      ...fields({
+        Discount: say.share(document.discountType, document.discountValue),
+        Tax: say.percent(document.taxPct),
+        Shipping: say.money(document.shipping),
+        Deposit: deposit && say.share(deposit.type, deposit.value),
+        'Deposit due': say.day(deposit?.dueDate),
+        Issued: say.day(document.issueDate),
+        Due: say.day(document.dueDate),
+        'Valid until': say.day(document.validUntil),
+        Order: say.name(document.orderId),
+        'From quote': say.name(document.sourceQuoteId),
+        Terms: document.terms,
+        Notes: document.notes,
+      }),
+    ];
+  },
+  payments: (entry, say) =>
+    fields({
+      Kind: ENTRY_NAMES[entry.kind],
+      For: say.name(entry.documentId),
+      Amount: say.money(entry.amount),
+      Tip: say.money(entry.tip),
+      Date: say.day(entry.paidOn),
+      Method: entry.method && METHOD_NAMES[entry.method],
+      Note: entry.note,
+    }),
+  stockItems: (item, say) =>
+    fields({
+      Name: item.name,
+      Kind: capitalised(item.kind),
+      'Kept in': measureName(item.unit),
+      'Pack size': say.amount(item.packSize, item.packUnit ?? item.unit),
+      'Pack price': say.price(item.packPrice),
+      'Low at': say.amount(item.lowThreshold, item.unit),
+      'Grams per US cup': say.number(item.gramsPerCup),
+      'Grams each': say.number(item.gramsEach),
+      Barcode: item.barcode,
+    }),
+  stockMoves: (move, say) =>
+    fields({
+      Item: say.name(move.stockItemId),
+      [move.kind === 'count' ? 'Counted' : 'Changed by']: say.amount(move.quantity, move.unit),
+      When: say.moment(move.createdAt),
+    }),
+  recipes: (recipe, say) => [
+    ...fields({ Name: recipe.name, Servings: String(recipe.servings), Overhead: say.money(recipe.overhead) }),
+    ...recipe.ingredients.map(({ id, stockItemId, quantity, unit }) => ({
+      label: 'Ingredient',
+      key: id,
+      text: dotted(say.name(stockItemId), say.amount(quantity, unit)),
+    })),
+    ...pricing(recipe, say),
+  ],
+  designs: (design, say) => [
+    ...fields({
+      Name: design.name,
+      'Base recipe': say.name(design.baseRecipeId),
+      Servings: design.baseServings?.toString(),
+    }),
+    ...design.components.map(({ id, category, label, stockItemId, quantity, unit, unitCost }) => ({
+      label: 'Component',
+      key: id,
+      text: dotted(
+        capitalised(category),
+        say.name(stockItemId) ?? label,
+        say.amount(quantity, unit),
+        unitCost && `${say.price(unitCost)} each`,
+      ),
+    })),
+    ...pricing(design, say),
+  ],
+  shoppingLines: (line, say) =>
+    fields({
+      Item: line.label,
+      Quantity: say.amount(line.quantity, line.unit),
+      'Checked off': line.checked ? 'Yes' : 'No',
+    }),
+  conflicts: () => [],
+};
+
+/** All that a record says, in the baker's words. */
+export function recordDetails(
+  type: RecordType,
+  record: RecordOf<RecordType>,
+  format: Formatter,
+  names: Record<string, string>,
+): Detail[] {
+  const gone = { payments: 'Removed', clients: 'Deleted or archived' }[type as string] ?? 'Deleted';
+  return [
+    { label: gone, text: record.deletedAt === undefined ? 'No' : 'Yes' },
+    ...(DETAILS[type]?.(record as never, wording(format, names)) ?? []),
+  ];
+}

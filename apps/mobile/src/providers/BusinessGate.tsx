@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { type Loadable, NotLoaded } from '@/components/Loaded';
+import { Screen, ScreenNoticesContext } from '@/components/Screen';
+import { SheetLayer } from '@/components/SheetLayer';
+import { BusinessContext } from '@/data/business';
+import { SignOutButton, useSignedIn } from '@/features/account';
+import { SetupScreen } from '@/features/business';
+import { useLowStockAlerts } from '@/features/stock';
+import { FirstSyncScreen, SyncNotices, useArrival, useSyncStatus } from '@/features/sync';
+import { Navigator } from '@/navigation/Navigator';
+
+export function Opening({ query }: { query: Loadable<unknown> }): ReactElement {
+  return (
+    <Screen title="Home Baker" tools={query.error && <SignOutButton />}>
+      <NotLoaded query={query} />
+    </Screen>
+  );
+}
+
+function LowStockAlerts(): null {
+  useLowStockAlerts();
+  return null;
+}
+
+/** An item looks low until its count has arrived too. */
+function AlertsBetweenPulls(): ReactElement | null {
+  return useSyncStatus(({ progress }) => progress !== undefined) ? null : <LowStockAlerts />;
+}
+
+/** Opens the app once there is a business. It asks for one only when the server is known to have none. */
+export function BusinessGate(): ReactElement {
+  const { by } = useSignedIn();
+  const query = useArrival();
+  if (query.data === undefined) return <Opening query={query} />;
+  const { business, hasSynced } = query.data;
+  const isArriving = !hasSynced && by !== 'signUp';
+  if (business)
+    return (
+      <BusinessContext value={business}>
+        <AlertsBetweenPulls />
+        <ScreenNoticesContext value={<SyncNotices isArriving={isArriving} />}>
+          <Navigator followLink={by === 'launch'} />
+        </ScreenNoticesContext>
+      </BusinessContext>
+    );
+  if (isArriving) return <FirstSyncScreen />;
+  return (
+    <SheetLayer>
+      <SetupScreen tools={<SignOutButton />} />
+    </SheetLayer>
+  );
+}
