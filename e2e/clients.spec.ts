@@ -9,6 +9,15 @@ async function sell(baker: Baker, client, item, price, paid, day) {
   await baker.pay(paid, { Date: day });
 }
 
+/** A list reuses its rows, so their order in the page is not their order on the screen. */
+function downTheList(cards) {
+  return cards.evaluateAll((all) =>
+    all
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .map((card) => card.textContent),
+  );
+}
+
 async function chooseDates(baker: Baker, From, To) {
   await baker.choose('Custom');
   await baker.fill({ From, To });
@@ -52,15 +61,11 @@ test('a client added by hand takes an order, and is then active, archived and re
   await baker.tap('Add a client by hand');
   await baker.fill({ Name: 'Ada' });
   await baker.tap('Save client');
-  await expect(cards).toHaveText([/^AdaTotal/, /^Zoë Müller.?Top client/]);
-  await baker.choose('By total spend');
   await expect
-    .poll(
-      async () =>
-        (await cards.filter({ hasText: 'Zoë' }).boundingBox()).y <
-        (await cards.filter({ hasText: 'Ada' }).boundingBox()).y,
-    )
-    .toBe(true);
+    .poll(() => downTheList(cards))
+    .toEqual([expect.stringMatching(/^AdaTotal/), expect.stringMatching(/^Zoë.*Top client/)]);
+  await baker.choose('By total spend');
+  await expect.poll(async () => (await downTheList(cards))[0]).toMatch(/^Zoë/);
 
   await baker.tap(/^Ada/);
   await expect(baker.button('Delete client')).toBeVisible();
@@ -106,10 +111,8 @@ tourOnEachPhone('clients and insights are clear', async ({ baker, look }) => {
   );
   await baker.menu('Refund');
   await baker.fill({ Amount: '75' });
-  await baker.page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^(Record|Refund)/ })
-    .click();
+  await baker.choose(/^Goodwill/);
+  await baker.tap('Refund $75.00');
 
   await baker.more('Clients');
   await look('clients-starred');

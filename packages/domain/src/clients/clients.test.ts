@@ -95,6 +95,15 @@ test('a contact without a number is known by its id, or by its name and email', 
   expect(imported(contacts, clients)).toEqual([['Sam Kim', 'Noor'], 4]);
 });
 
+test('of two entries for one person, the one with a number is imported', () => {
+  const { fresh } = planImport(
+    [contact({ name: 'Noor' }), contact({ name: 'Noor', phones: ['123'] })],
+    [],
+    'GB',
+  );
+  expect(fresh).toMatchObject([{ contact: { phones: ['123'] } }]);
+});
+
 test('a contact without a name goes by its company, number or email, and an empty one is left out', () => {
   const names = [
     { name: ' ', company: 'Corner Café', phones: ['123'] },

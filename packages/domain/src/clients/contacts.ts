@@ -74,7 +74,11 @@ export function planImport(
     clients.flatMap((client) => [...phoneKeys(client.phone ?? '', region), ...keysWithoutNumber(client)]),
   );
   const fresh: NewContact[] = [];
-  for (const contact of contacts) {
+  // Of two entries for one person, the one with a number is the one to keep.
+  const numberedFirst = [...contacts].sort(
+    (first, second) => Math.sign(second.phones.length) - Math.sign(first.phones.length),
+  );
+  for (const contact of numberedFirst) {
     const numbers = contact.phones.flatMap((phone) => phoneKeys(phone, region));
     const signs = numbers.length > 0 ? numbers : [personKey(contact), `id:${contact.id}`];
     if (signs.some((key) => taken.has(key))) continue;
