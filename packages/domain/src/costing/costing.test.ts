@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { exact } from '../numbers/exact';
 import { designCost } from './cost';
+import { ownPriceByServing, ownServingPrice, tidyPrices } from './own-price';
 import { priceRecipe } from './pricing';
+import { scaleQuantity } from './scale';
 import { isLowStock, stockOnHand } from '../stock/stock-level';
 import { convert } from './units';
 
@@ -43,6 +45,36 @@ test('prices in yen are whole', () => {
     costPerServing: 167_00,
     sellPerServing: 250_00,
   });
+});
+
+test.each([
+  [25_20, 1, 'USD', [25_50, 26_00, 30_00]],
+  [24_90, 1, 'USD', [25_00]],
+  [15_01, 10, 'USD', [2_00, 5_00]],
+  [1502_00, 1, 'JPY', [1550_00, 1600_00, 2000_00]],
+  [0, 1, 'USD', []],
+])('%i hundredths for %i, in %s, tidies to %j', (price, servings, currency, tidy) => {
+  expect(tidyPrices(price, servings, currency)).toEqual(tidy);
+});
+
+test('an own price is shown for the batch when it does not divide, and refused at a billion', () => {
+  expect(ownServingPrice({ ownPrice: '10.00', ownPricePer: 'serving' }, 3)).toBeUndefined();
+  expect(ownServingPrice({ ownPrice: '9.00' }, 3)).toBeUndefined();
+  expect(ownPriceByServing('10000.00', 100_000)).toBeUndefined();
+});
+
+test.each([
+  ['9/4', 'cup', 12, 6, '9/8'],
+  ['1', 'tsp', 12, 18, '3/2'],
+  ['125', 'g', 12, 6, '62.5'],
+  ['50', 'g', 1, 2, '100'],
+  ['500', 'g', 12, 10, '1250/3'],
+  ['1250/3', 'g', 10, 12, '500'],
+  ['0.000002', 'kg', 2, 1, '0.000001'],
+  ['0.000001', 'kg', 3, 1, undefined],
+  ['600000000', 'g', 1, 2, undefined],
+] as const)('%s %s for %i, scaled to %i, is %s', (quantity, unit, from, to, scaled) => {
+  expect(scaleQuantity(quantity, unit, from, to)).toBe(scaled);
 });
 
 test('a price of a billion or more is not given', () => {

@@ -1,10 +1,8 @@
 import {
   createFormatter,
-  designCost,
   documentTotals,
   field,
-  isGap,
-  priceOf,
+  priceDesign,
   priceRecipe,
   readTypedNumber,
   Refusal,
@@ -40,10 +38,9 @@ const OUTCOMES = {
     unlessRefused(() => ({ shares: spreadShares(toMoney(amount), balances.map(toMoney)) })),
   recipe: (input) => priced(input.marginPct, [input.servings], () => priceRecipe(input, input.currency)),
   design: (input) =>
-    priced(input.marginPct, [input.base?.servings, input.baseServings], () => {
-      const cost = designCost(input);
-      return isGap(cost) ? cost : priceOf(cost, input, input.currency);
-    }),
+    priced(input.marginPct, [input.base?.servings, input.baseServings], () =>
+      priceDesign(input, input.currency),
+    ),
   typed(input) {
     const read = readTypedNumber(input.text, input.field, createFormatter(input.locale, input.currency));
     return read.ok ? { refused: false, value: read.value } : { refused: true };

@@ -22,13 +22,13 @@ export type GapAnswer = { value: string } & (
   { gap: 'hourlyRate' } | { gap: 'packPrice' | MissingWeight; stockItemId: string }
 );
 
-/** Gives the business or a stock item the one figure that a cost was waiting for. */
+/** Gives the business or a stock item the one figure that a cost was waiting for. One that is set stays as it is. */
 export async function fillGap(context: CommandContext, answer: GapAnswer): Promise<void> {
   const change = { [answer.gap]: answer.value };
   if (answer.gap === 'hourlyRate') {
-    return writeRecord(context, 'businesses', { ...(await requireBusiness(context)), ...change });
+    return writeRecord(context, 'businesses', { ...change, ...(await requireBusiness(context)) });
   }
   const item = await readRecord(context, 'stockItems', answer.stockItemId);
   if (!item || item.deletedAt !== undefined) throw new Refusal('costed-item-missing');
-  return writeRecord(context, 'stockItems', { ...item, ...change });
+  return writeRecord(context, 'stockItems', { ...change, ...item });
 }

@@ -1,43 +1,143 @@
-import { screen } from '@testing-library/react-native';
-import { launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Labelled } from '@/forms/Labelled';
+import { eventually, launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
+import { costView } from '../pricing/cost-view';
+import { priceView } from '../pricing/price-view';
 
-async function startRecipeWithFlour(packPrice) {
-  const books = await openBooks();
+function mockWatched(path, name) {
+  const actual = jest.requireActual(path);
+  return { ...actual, [name]: jest.fn(actual[name]) };
+}
+// Every field draws a Labelled each time that it is drawn itself.
+jest.mock('@/forms/Labelled', () => mockWatched('@/forms/Labelled', 'Labelled'));
+jest.mock('../pricing/cost-view', () => mockWatched('../pricing/cost-view', 'costView'));
+jest.mock('../pricing/price-view', () => mockWatched('../pricing/price-view', 'priceView'));
+
+/** Scones for 10, with 500 g each of some flours at 2.00 a kilo. */
+async function addScones(books, { flours = 1, item = {}, ...changes } = {}) {
+  const ingredients = [];
+  for (let count = 1; count <= flours; count++) {
+    const id = randomUUID();
+    const flour = {
+      id,
+      name: `Flour ${count}`,
+      kind: 'ingredient',
+      unit: 'g',
+      packSize: '1000',
+      packPrice: '2.00',
+    };
+    await books.run('saveStockItem', { item: { ...flour, ...item } });
+    ingredients.push({ id: randomUUID(), stockItemId: id, quantity: '500' });
+  }
+  const recipe = {
+    id: randomUUID(),
+    name: 'Scones',
+    servings: 10,
+    overhead: '0',
+    marginPct: '50',
+    ingredients,
+    ...changes,
+  };
+  await books.run('saveRecipe', recipe);
+  return recipe;
+}
+
+async function openList(list) {
   await launch();
-  await tap(/Price a recipe/);
-  await tap('New stock item');
-  await type('Name', 'Flour');
-  await type('Pack size', '1,000');
-  await type('Pack price', packPrice);
-  await tap('Save item');
-  await type('Quantity of Flour', '500');
-  await type('Servings', '10');
+  await tap('Costing', 'tab');
+  await tap(list, 'radio');
+}
+
+async function openScones(settings) {
+  const books = await openBooks();
+  await addScones(books, settings);
+  await openList('Recipes');
+  await tap(/^Scones/);
+  await see('Your price');
   return books;
 }
 
-test('500 g of a 2.00 kilo, for 10, at a margin of 50 costs 0.10 and sells at 0.15 a serving', async () => {
-  const books = await startRecipeWithFlour('2.00');
-  await seeFigure('Cost a serving', '£0.10');
-  await seeFigure('Sell price a serving', '£0.15');
-  await see('50% on top of cost. Profit £0.50, 33.3% of the price.');
+test('among 40 ingredients, a margin keystroke prices once, costs nothing again and redraws no ingredient field', async () => {
+  await openScones({ flours: 40 });
+  await seeFigure('Sell price a batch', '£60.00');
+  const drawn = () => Labelled.mock.calls.map(([{ label }]) => label);
+  const ingredientFields = () => drawn().filter((label) => label === 'Quantity' || label === 'Unit');
+  expect(ingredientFields().length).toBeGreaterThanOrEqual(80);
 
-  await type('Own price', '1.20');
-  await see('Your price is 20.0% on top of cost. Profit £0.20, 16.7% of the price.');
-  await see('Your own price is below the £1.50 that your margin gives.');
-  await type('Margin', '501');
-  await see('Margin: Use 0 to 500%.');
+  // The first makes the form changed, and after a blur each one is checked too.
+  for (const [margin, price] of [
+    ['6', '£42.40'],
+    ['600', '—'],
+    ['60', '£64.00'],
+  ]) {
+    jest.clearAllMocks();
+    await type('Margin', margin);
+    await seeFigure('Sell price a batch', price);
+    expect([priceView.mock.calls.length, costView.mock.calls.length]).toEqual([1, 0]);
+    fireEvent(screen.getByLabelText('Margin'), 'blur');
+    await eventually(() =>
+      expect(screen.queryAllByText('Use 0 to 500%.')).toHaveLength(price === '—' ? 1 : 0),
+    );
+    expect(drawn()).toContain('Margin');
+    expect(ingredientFields()).toEqual([]);
+  }
 
-  await type('Margin', '50');
-  await type('Recipe name', 'Scones');
-  await tap('Save recipe');
-  await see('Start something');
-  expect(await books.query('recipes')).toMatchObject([
-    { recipe: { name: 'Scones' }, pricing: { charged: 120 } },
-  ]);
+  jest.clearAllMocks();
+  await type('Quantity of Flour 7', '1000');
+  await seeFigure('Sell price a batch', '£65.60');
+  expect(ingredientFields()).not.toContain('Unit');
+  expect(ingredientFields().length).toBeLessThan(3);
 });
 
-test('an ingredient with no price is named, and no price is shown', async () => {
-  await startRecipeWithFlour('');
+test('the slider sets the margin, and an own price is held against it', async () => {
+  const books = await openScones();
+  await see('50% on top of cost. Profit £0.50, 33.3% of the price.');
+  fireEvent(screen.getByLabelText('Margin slider'), 'valueChange', 35);
+  await see('200% on top of cost. Profit £2.00, 66.7% of the price.');
+
+  await type('Own price', '0.90');
+  await see('Your price is 10.0% below cost. You lose £0.10.');
+  await see('Below cost');
+  await type('Own price a serving', '0.12');
+  await see('Your price is 20.0% on top of cost. Profit £0.20, 16.7% of the price.');
+  await see('Below margin');
+  await seeFigure('Your margin gives', '£3.00');
+  await type('Servings', '7');
+  await tap('Save recipe');
+  await see('7 servings · £0.12 each · Own price');
+  expect(await books.query('recipes')).toMatchObject([{ recipe: { marginPct: '200', ownPrice: '0.84' } }]);
+
+  await tap(/^Scones/);
+  await tap('Follow margin');
+  await tap('Save recipe');
+  await see('7 servings · £0.43 each · 200% margin');
+});
+
+test('a missing price is asked for in place, and saving keeps an answer that was only typed', async () => {
+  await openScones({ item: { packPrice: undefined } });
   await seeFigure('Sell price a batch', '—');
-  expect(screen.getAllByText('Flour needs a pack price.')).toHaveLength(2);
+  await type('Pack price of Flour 1', 'two');
+  await tap('Save recipe');
+  await see(/^Pack price of Flour 1: That is not a clear number/);
+  await type('Pack price of Flour 1', '2');
+  await tap('Save recipe');
+  await see('10 servings · £0.15 each · 50% margin');
+});
+
+test('a design whose base recipe is not on this phone says so, and has no price', async () => {
+  const books = await openBooks();
+  const horn = { id: randomUUID(), category: 'topper', label: 'Horn', unitCost: '4', quantity: '1' };
+  const base = { baseRecipeId: randomUUID(), baseServings: 8 };
+  await books.run('saveDesign', {
+    id: randomUUID(),
+    name: 'Unicorn',
+    marginPct: '50',
+    components: [horn],
+    ...base,
+  });
+  await openList('Designs');
+  await tap(/^Unicorn/);
+  await see('Its base recipe is missing. Choose another.');
+  await seeFigure('Sell price', '—');
 });

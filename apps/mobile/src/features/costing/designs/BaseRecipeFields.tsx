@@ -46,7 +46,7 @@ export function BaseRecipeFields(): ReactElement {
       <PickerEntry
         name="baseRecipeId"
         label="Base recipe"
-        hint="The cake underneath. Its cost is added, not its margin."
+        hint="Its cost is added, not its margin."
         choices={choices}
         onChosen={(id) => attempt(() => suggestServings(id))}
       />

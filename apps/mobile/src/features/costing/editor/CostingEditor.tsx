@@ -18,6 +18,7 @@ import { LivePricing } from '../pricing/LivePricing';
 import { PinnedPrice } from '../pricing/PinnedPrice';
 import { PricingCard } from '../pricing/PricingCard';
 import { type CostingForm, costingInputs, type CostingInputs } from './costing-form';
+import { OpenPrompts } from './GapPrompt';
 import { RowsCard } from './RowsCard';
 import { TimeCard } from './TimeCard';
 import type { Setting, TypedCosting } from './typed-costing';
@@ -72,6 +73,12 @@ function DraftEditor<Saved>({
   const leave = useLeaveGuard(form.formState.isDirty || origin === 'copy');
   useEditing(id);
 
+  const [prompts] = useState(() => new Set<() => Promise<void>>());
+  const save = async (product: Saved): Promise<void> => {
+    for (const keepTyped of [...prompts]) await keepTyped();
+    await onSave(product);
+    leave();
+  };
   const duplicate = (): void => {
     onCopy(copyOf(form.getValues()));
     toastDone('This is a copy. Save it to keep it.');
@@ -112,12 +119,14 @@ function DraftEditor<Saved>({
         saving={useSubmit(form)}
         saveLabel={`Save ${kind}`}
         summary={<PinnedPrice />}
-        onSave={(product) => onSave(product).then(() => leave())}
+        onSave={save}
       >
         {isSaved && <PricingCard />}
         {children}
-        <RowsCard />
-        <TimeCard />
+        <OpenPrompts value={prompts}>
+          <RowsCard />
+          <TimeCard />
+        </OpenPrompts>
         {!isSaved && <PricingCard />}
       </FormScreen>
     </LivePricing>

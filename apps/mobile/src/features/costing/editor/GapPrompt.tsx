@@ -1,7 +1,7 @@
 import { field, type Formatter, measureName, type MissingWeight, type StockItem } from '@baker/domain';
 import type { GapAnswer } from '@baker/store';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use, useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
@@ -17,6 +17,9 @@ import { NumberEntry } from '@/forms/TextEntry';
 import { useSubmit } from '@/forms/useSubmit';
 
 type Asked = { gap: 'hourlyRate' } | { gap: 'packPrice' | MissingWeight; item: StockItem };
+
+/** Each open prompt's way to keep an answer that was typed but not set, for when the editor is saved. */
+export const OpenPrompts = createContext(new Set<() => Promise<void>>());
 
 interface Question {
   label: string;
@@ -68,7 +71,20 @@ export function GapPrompt(asked: Asked): ReactElement {
     asked.gap === 'hourlyRate'
       ? { gap: asked.gap, value }
       : { gap: asked.gap, value, stockItemId: asked.item.id };
-  const save = (): void => submit(({ value }) => run('fillGap', answer(value)));
+  const fill = ({ value }: { value: string }): Promise<void> => run('fillGap', answer(value));
+  const save = (): void => submit(fill);
+
+  const open = use(OpenPrompts);
+  useEffect(() => {
+    const keepTyped = async (): Promise<void> => {
+      if (form.getValues('value').trim() === '') return;
+      await form.handleSubmit(fill, ({ value }) =>
+        Promise.reject(new Error(`${spoken}: ${value?.message}`)),
+      )();
+    };
+    open.add(keepTyped);
+    return () => void open.delete(keepTyped);
+  });
 
   return (
     <FormProvider {...form}>

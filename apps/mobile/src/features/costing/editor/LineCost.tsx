@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { useCostView } from '../pricing/LivePricing';
@@ -7,7 +8,7 @@ import { useCostView } from '../pricing/LivePricing';
 export function LineCost({ id }: { id: string }): ReactElement {
   const line = useCostView().lines.get(id);
   return (
-    <Stack gap="none" testID="line-cost">
+    <Stack gap="none" style={styles.steady}>
       <Text figures type="label" align="right">
         {line?.cost}
       </Text>
@@ -17,3 +18,6 @@ export function LineCost({ id }: { id: string }): ReactElement {
     </Stack>
   );
 }
+
+// Wide enough for its figures, so that their arrival does not wrap the name beside them.
+const styles = StyleSheet.create({ steady: { minWidth: 88 } });

@@ -1,5 +1,5 @@
 import { type Money, tidyPrices } from '@baker/domain';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Pair, Row, Stack } from '@/components/layout';
@@ -16,24 +16,29 @@ type OwnField = (typeof OWN_FIELDS)[number];
 
 function useSetOwnPrice(): (name: OwnField, typed: string) => void {
   const { setValue, getFieldState } = useFormContext<TypedCosting>();
-  return (name, typed) =>
-    setValue(name, typed, { shouldDirty: true, shouldValidate: getFieldState(name).invalid });
+  return useCallback(
+    (name, typed) =>
+      setValue(name, typed, { shouldDirty: true, shouldValidate: getFieldState(name).invalid }),
+    [setValue, getFieldState],
+  );
 }
 
 /** There is one own price, so filling either field empties the other. */
 function useOneOwnPrice(): void {
   const { subscribe } = useFormContext<TypedCosting>();
   const set = useSetOwnPrice();
-  useEffect(() =>
-    subscribe({
-      name: OWN_FIELDS,
-      exact: true,
-      formState: { values: true },
-      callback: ({ name, values }) => {
-        if (OWN_FIELDS.every((own) => values[own] !== ''))
-          set(name === 'ownPrice' ? 'ownPerServing' : 'ownPrice', '');
-      },
-    }),
+  useEffect(
+    () =>
+      subscribe({
+        name: OWN_FIELDS,
+        exact: true,
+        formState: { values: true },
+        callback: ({ name, values }) => {
+          if (OWN_FIELDS.every((own) => values[own] !== ''))
+            set(name === 'ownPrice' ? 'ownPerServing' : 'ownPrice', '');
+        },
+      }),
+    [subscribe, set],
   );
 }
 
@@ -106,7 +111,7 @@ export function OwnPrice(): ReactElement {
       )}
       <Row apart gap="none" style={styles.tidyRow}>
         <Text type="tag" tone="second">
-          Round up to
+          Tidy prices
         </Text>
         {own && <Button kind="quiet" label="Follow margin" onPress={() => set(own, '')} />}
       </Row>
@@ -117,7 +122,7 @@ export function OwnPrice(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  tidyRow: { minHeight: size.touch, flexWrap: 'wrap' },
+  tidyRow: { minHeight: size.touch, flexWrap: 'wrap', alignContent: 'center' },
   tidyLabel: { minWidth: space.xxl * 2 },
   tidy: {
     flexGrow: 1,

@@ -108,7 +108,7 @@ export const PricingCard = memo(function PricingCard() {
 const styles = StyleSheet.create({
   head: { minHeight: typeScale.figure.lineHeight },
   onBaseline: { alignItems: 'flex-end' },
-  margin: { flexGrow: 1, flexBasis: 100, maxWidth: 157 },
+  margin: { width: '46%' },
   besideMargin: { paddingTop: space.xl },
   twoLines: { minHeight: typeScale.body.lineHeight * 2 },
 });

@@ -69,10 +69,17 @@ export function rowName(
   );
 }
 
+export function readQuantity(row: TypedRow, sources: Sources): Reading<string> {
+  const name = rowName(row, sources);
+  return row.quantity.trim() === ''
+    ? { problem: `${name} needs a quantity.` }
+    : read(name, sources.inputs.quantity, row.quantity);
+}
+
 /** A number that cannot be read is costed as 0 only to find the row's other gaps. Its problem hides the result. */
 function readRow(row: TypedRow, sources: Sources): { costed: CostRow; name: string; problem?: string } {
   const name = rowName(row, sources);
-  const quantity = read(name, sources.inputs.quantity, row.quantity);
+  const quantity = readQuantity(row, sources);
   const used = { quantity: quantity.value ?? '0', unit: row.unit };
   if (row.stockItemId !== '') {
     return {

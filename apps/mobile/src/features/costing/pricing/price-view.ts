@@ -20,7 +20,10 @@ export interface PriceView {
 
 /** Says both readings of a margin, since many bakers take 50% to mean half of the price. */
 function explain(price: Price, marginPct: string, isOwn: boolean, format: Formatter): string {
-  if (price.profit < 0) return `Your price is less than the cost. You lose ${format.money(-price.profit)}.`;
+  if (price.profit < 0) {
+    const under = format.number(price.ownMarginPct?.replace('-', '') ?? '0');
+    return `Your price is ${under}% below cost. You lose ${format.money(-price.profit)}.`;
+  }
   const share = price.profitSharePct === null ? '' : `, ${format.number(price.profitSharePct)}% of the price`;
   const profit = `Profit ${format.money(price.profit)}${share}.`;
   if (!isOwn) return `${format.number(marginPct)}% on top of cost. ${profit}`;

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { AmountRow } from '@/components/AmountRow';
 import { Button } from '@/components/Button';
 import { Choices } from '@/components/Choices';
-import { FigureLine } from '@/components/Figures';
 import { Stack } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { closeSheet, openSheet } from '@/components/overlays';
@@ -67,12 +67,13 @@ function ScaleSheet({ from, rows, keepsOwnPrice, sources, onScale }: Props): Rea
           value={to}
           onChange={(count) => form.setValue('to', String(count), { shouldValidate: true })}
         />
-        <Stack gap="xs">
+        <Stack gap="sm">
           {scaled.map(({ id, name, unit, before, after }) => (
-            <FigureLine
+            <AmountRow
               key={id}
-              label={name}
-              value={to === undefined || after === undefined ? NO_FIGURE : `${before} to ${after} ${unit}`}
+              title={name}
+              detail={`Was ${before} ${unit}`}
+              amount={to === undefined || after === undefined ? NO_FIGURE : `${after} ${unit}`}
             />
           ))}
         </Stack>

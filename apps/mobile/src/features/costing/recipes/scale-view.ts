@@ -1,6 +1,6 @@
 import { measureName, scaleQuantity } from '@baker/domain';
 import type { TypedRow } from '../editor/typed-costing';
-import { read, rowName, type Sources } from '../pricing/cost-view';
+import { readQuantity, rowName, type Sources } from '../pricing/cost-view';
 
 export interface ScaledRow {
   id: string;
@@ -21,7 +21,7 @@ export function scaledRows(
   return rows.map((row) => {
     const name = rowName(row, sources);
     const shown = { id: row.id, name, unit: measureName(row.unit), before: row.quantity };
-    const { value, problem } = read(name, sources.inputs.quantity, row.quantity);
+    const { value, problem } = readQuantity(row, sources);
     if (value === undefined) return { ...shown, problem };
     const scaled = scaleQuantity(value, row.unit, from, to);
     return scaled === undefined
