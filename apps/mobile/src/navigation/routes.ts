@@ -25,8 +25,8 @@ export type Routes = {
   Client: { id: string };
   ClientForm: { id: string };
   ImportContacts: undefined;
-  RecipeForm: { id: string; copyOf?: string };
-  DesignForm: { id: string; copyOf?: string };
+  RecipeForm: { id: string };
+  DesignForm: { id: string };
   StockForm: { id: string; barcode?: string; kind?: 'ingredient' | 'supply' };
   Scan: undefined;
   Shopping: undefined;
