@@ -1,9 +1,9 @@
 import { type BarcodeSettings, CameraView, useCameraPermissions } from 'expo-camera';
-import { openSettings } from 'expo-linking';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Linking, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { useAttempt } from '@/data/failure';
 import { radius } from '@/theme';
 
 export interface BarcodeCameraProps {
@@ -16,6 +16,7 @@ const PRODUCT_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a'
 
 export function BarcodeCamera({ onCode }: BarcodeCameraProps): ReactNode {
   const [permission, , checkPermission] = useCameraPermissions({ request: true });
+  const attempt = useAttempt();
   const [hasFailed, setFailed] = useState(false);
   useEffect(() => {
     // The baker may be back from allowing it in Settings.
@@ -31,7 +32,11 @@ export function BarcodeCamera({ onCode }: BarcodeCameraProps): ReactNode {
   if (permission && !permission.granted) {
     return (
       <Notice tone="second" message="Scanning needs the camera. Allow it in Settings, or type the barcode.">
-        <Button kind="secondary" label="Open Settings" onPress={() => void openSettings()} />
+        <Button
+          kind="secondary"
+          label="Open settings"
+          onPress={() => attempt(() => Linking.openSettings())}
+        />
       </Notice>
     );
   }

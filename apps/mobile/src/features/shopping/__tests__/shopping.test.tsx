@@ -1,0 +1,24 @@
+import { openURL } from 'expo-linking';
+import { Share } from 'react-native';
+import { addStock, openStock } from '../../../../test/cupboard';
+import { eventually, launch, openBooks, see, tap } from '../../../../test/phone';
+
+test('acceptance check 8: a low item is listed, and Share opens WhatsApp or else the system sheet', async () => {
+  const message = 'Shopping list\n• Flour & bran: 1000 g (1 pack)';
+  const systemSheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await addStock(await openBooks(), 'Flour & bran', '200');
+  await launch();
+  await openStock();
+  await tap('Shopping list');
+  await see('1000 g (1 pack)');
+
+  await tap('Share via WhatsApp');
+  await eventually(() =>
+    expect(openURL).toHaveBeenCalledWith(`whatsapp://send?text=${encodeURIComponent(message)}`),
+  );
+  expect(systemSheet).not.toHaveBeenCalled();
+
+  openURL.mockRejectedValueOnce(new Error('No app handles this link'));
+  await tap('Share via WhatsApp');
+  await eventually(() => expect(systemSheet).toHaveBeenCalledWith({ message }));
+});
