@@ -5,7 +5,7 @@ import { CardButton } from '@/components/Card';
 import { CardList } from '@/components/CardList';
 import { Choices } from '@/components/Choices';
 import { FigureStrip } from '@/components/Figures';
-import { Row } from '@/components/layout';
+import { Row, Stack } from '@/components/layout';
 import { dataOf } from '@/components/Loaded';
 import { NoMatches, NothingHere } from '@/components/NothingHere';
 import { Screen } from '@/components/Screen';
@@ -47,9 +47,9 @@ function ClientCard({ account, starred }: { account: ClientAccount; starred: boo
   return (
     <CardButton testID="client-card" onPress={() => go.navigate('Client', { id: client.id }, ONCE)}>
       <Row top>
-        <Text grow type="strong">
-          {client.name}
-        </Text>
+        <Stack grow>
+          <Text type="strong">{client.name}</Text>
+        </Stack>
         {starred && <StarPill />}
       </Row>
       <FigureStrip

@@ -3,7 +3,8 @@ import type { Insights, TopClient } from '@baker/store';
 import type { ReactElement } from 'react';
 import { AmountRow } from '@/components/AmountRow';
 import { Card } from '@/components/Card';
-import { FigureBlock, FigureLine, FigureStrip } from '@/components/Figures';
+import { FigureBlock, FigureStrip } from '@/components/Figures';
+import { Row, Stack } from '@/components/layout';
 import { Loaded } from '@/components/Loaded';
 import { NothingHere } from '@/components/NothingHere';
 import { Screen } from '@/components/Screen';
@@ -67,7 +68,14 @@ function TopClientsCard({ clients }: { clients: readonly TopClient[] }): ReactEl
       </Text>
       {clients.map(({ id, name, revenue }) => (
         <Tappable key={id} onPress={() => go.navigate('Client', { id }, ONCE)}>
-          <FigureLine label={name} value={money(revenue)} />
+          <Row top>
+            <Stack grow>
+              <Text type="label">{name}</Text>
+            </Stack>
+            <Text figures type="label">
+              {money(revenue)}
+            </Text>
+          </Row>
         </Tappable>
       ))}
     </Card>
