@@ -72,7 +72,7 @@ export function receiptPrintable(
     remark: entry.kind === 'payment' ? 'Thank you!' : undefined,
   };
   const body = [
-    masthead(business, wording.title, document.number, undefined),
+    masthead(business, settings.photos, wording.title, document.number),
     overview(wording.client, client, headline, [
       tip > 0 && { label: 'Plus a tip of', value: format.money(tip) },
       { label: 'Date', value: format.day(entry.paidOn) },

@@ -1,4 +1,3 @@
-import { plusDays } from '../day';
 import { invoiceIdFor } from '../ids';
 import type { Moment } from '../ledger/actions';
 import { counts } from '../ledger/figures';
@@ -6,6 +5,7 @@ import type { Money } from '../numbers/money';
 import type { Business } from '../records/business';
 import type { DocumentKind, DocumentStatus, SalesDocument } from '../records/document';
 import { Refusal } from '../refusal';
+import { depositDueBy, usualEndDate } from './dates';
 import { type Statement, statementOf } from './statement';
 
 export type DocumentNumber = Pick<SalesDocument, 'number' | 'series' | 'sequence'>;
@@ -92,15 +92,17 @@ export function invoiceFromQuote(
     terms,
     notes,
   } = quote.document;
+  const dueDate = usualEndDate('invoice', today, business);
   return {
-    ...{ clientId, orderId, lines, discountType, discountValue, taxPct, shipping, deposit, terms, notes },
+    ...{ clientId, orderId, lines, discountType, discountValue, taxPct, shipping, terms, notes },
     ...number,
     id: invoiceIdFor(id),
     kind: 'invoice',
     status: 'unpaid',
     sourceQuoteId: id,
     issueDate: today,
-    dueDate: plusDays(today, business.termsDays),
+    dueDate,
+    deposit: depositDueBy(deposit, dueDate),
     createdAt: now,
     deletedAt: undefined,
   };

@@ -1,11 +1,14 @@
 import { type Formatter, type LineItem, type Money, type Statement } from '@baker/domain';
 import { type Html, html } from '../page/html';
-import { type Facts, isolated, sums, typed } from '../page/parts';
+import { type Facts, isolated, picture, sums, typed } from '../page/parts';
+import type { PageSettings } from '../page/printable';
 import { shareLabel } from './share-label';
 
-function lineRow(line: LineItem, amount: Money, format: Formatter): Html {
+function lineRow(line: LineItem, amount: Money, { format, photos }: PageSettings): Html {
   return html`<tr>
-    <td class="wide">${typed(line.description)}</td>
+    <td class="wide">
+      <div class="item">${picture('photo', line.photoKey, photos)}${typed(line.description)}</div>
+    </td>
     <td class="number quantity">${format.number(line.quantity)}</td>
     <td class="number">${isolated(format.finePrice(line.unitPrice))}</td>
     <td class="number">${isolated(format.money(amount))}</td>
@@ -29,7 +32,7 @@ function totalRows({ document, totals }: Statement, format: Formatter): Facts {
 }
 
 /** The lines and what they come to. */
-export function charges(statement: Statement, format: Formatter): Html {
+export function charges(statement: Statement, settings: PageSettings): Html {
   const { document, totals } = statement;
   return html`<table aria-label="Items">
       <thead>
@@ -41,8 +44,8 @@ export function charges(statement: Statement, format: Formatter): Html {
         </tr>
       </thead>
       <tbody>
-        ${document.lines.map((line, index) => lineRow(line, totals.lines[index] as Money, format))}
+        ${document.lines.map((line, index) => lineRow(line, totals.lines[index] as Money, settings))}
       </tbody>
     </table>
-    ${sums(totalRows(statement, format))}`;
+    ${sums(totalRows(statement, settings.format))}`;
 }

@@ -26,7 +26,7 @@ export function documentPrintable(
   { business, client, statement }: Parties,
   settings: PageSettings,
 ): Printable {
-  const { format, today } = settings;
+  const { format, today, photos } = settings;
   const { document } = statement;
   const wording = WORDING[document.kind];
   const passages = [
@@ -35,9 +35,9 @@ export function documentPrintable(
     passage('Terms', document.terms),
   ];
   const body = [
-    masthead(business, wording.title, document.number, markOf(statement, today)),
+    masthead(business, photos, wording.title, document.number, markOf(statement, today)),
     overview(wording.client, client, headlineOf(statement, format), dates(statement, format)),
-    charges(statement, format),
+    charges(statement, settings),
     payments(statement, format),
     html`<div class="passages">${passages}</div>`,
   ];

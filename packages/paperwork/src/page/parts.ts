@@ -1,4 +1,5 @@
-import type { Business, Client } from '@baker/domain';
+import { type Business, type Client, logoKeyOf } from '@baker/domain';
+import type { PrintPhotos } from '../photos';
 import { type Content, type Html, html } from './html';
 
 /** The stamp beside the title. */
@@ -34,9 +35,26 @@ export function isolated(content: Content): Html {
   return html`<bdi>${content}</bdi>`;
 }
 
-export function masthead(business: Business, title: string, number: string, mark: Mark | undefined): Html {
+/** The words beside it say what it shows. */
+export function picture(
+  className: string,
+  key: string | undefined,
+  photos: PrintPhotos | undefined,
+): Content {
+  const source = key && photos?.get(key);
+  return !!source && html`<img class="${className}" alt="" src="${source}" />`;
+}
+
+export function masthead(
+  business: Business,
+  photos: PrintPhotos | undefined,
+  title: string,
+  number: string,
+  mark?: Mark,
+): Html {
   return html`<header>
     <div>
+      ${picture('logo', logoKeyOf(business), photos)}
       <p class="business">${typed(business.name)}</p>
       <p class="quiet">${typed(business.contactDetails)}</p>
     </div>

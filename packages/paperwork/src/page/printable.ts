@@ -1,5 +1,6 @@
 import type { Day, Formatter } from '@baker/domain';
 import type { Paper } from '../paper';
+import type { PrintPhotos } from '../photos';
 import { safeFileStem } from './file-name';
 import { type Content, html } from './html';
 import { paperStyles } from './paper-styles';
@@ -9,6 +10,7 @@ export interface PageSettings {
   format: Formatter;
   paper: Paper;
   today: Day;
+  photos?: PrintPhotos;
 }
 
 export interface Printable {
@@ -16,7 +18,8 @@ export interface Printable {
   html: string;
 }
 
-const CONTENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
+const CONTENT_POLICY =
+  "default-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
 
 export function printable(name: string, body: Content, { format, paper, today }: PageSettings): Printable {
   // A browser names the PDF after the title.

@@ -64,6 +64,12 @@ export const STYLES = html`<style>
     padding-bottom: 1.2rem;
     border-bottom: 2px solid var(--accent);
   }
+  .logo {
+    display: block;
+    max-width: 14rem;
+    max-height: 5.5rem;
+    margin-bottom: 0.6rem;
+  }
   .business {
     margin-bottom: 0.4rem;
     font: 2rem/1.15 var(--serif);
@@ -166,6 +172,19 @@ export const STYLES = html`<style>
   .wide {
     width: 100%;
   }
+  .item {
+    display: flex;
+    align-items: flex-start;
+    gap: 0.8rem;
+  }
+  /* Whole, never cropped: the client is agreeing to this very design. */
+  .photo {
+    flex: none;
+    width: 5.5rem;
+    max-height: 5.5rem;
+    object-fit: contain;
+    object-position: left top;
+  }
   .date,
   .number {
     white-space: nowrap;
@@ -176,6 +195,7 @@ export const STYLES = html`<style>
   /* WebKit keeps a block whole across pages, but not a table row. */
   tr,
   td .typed,
+  .item,
   .overview,
   .sums {
     break-inside: avoid;

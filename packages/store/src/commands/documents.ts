@@ -31,6 +31,8 @@ export interface DocumentSave {
   keepAsDraft?: boolean;
   /** The amount that a `total-below-paid` refusal named, once the baker has agreed to it. */
   agreedToRefund?: Money;
+  /** The form opened on this document, so saving brings it back if another phone has deleted it since. */
+  isEdit?: boolean;
 }
 
 async function writeDocument(context: CommandContext, document: SalesDocument): Promise<void> {
@@ -48,20 +50,21 @@ export function writeStep(
 
 export async function saveDocument(
   context: CommandContext,
-  { draft, keepAsDraft = false, agreedToRefund }: DocumentSave,
+  { draft, keepAsDraft = false, agreedToRefund, isEdit = false }: DocumentSave,
 ): Promise<void> {
   if (!(await readRecord(context, 'clients', draft.clientId))) throw new Refusal('client-missing');
   const sale = await readSale(context, draft.id);
   const before = statementIn(sale, draft.id);
-  if (!before && (await readRecord(context, 'documents', draft.id))) throw new Refusal('document-missing');
-  if (before && before.document.kind !== draft.kind) throw new Refusal('wrong-kind');
+  const earlier = before?.document ?? (await readRecord(context, 'documents', draft.id));
+  if (earlier && !before && !isEdit) throw new Refusal('document-missing');
+  if (earlier && earlier.kind !== draft.kind) throw new Refusal('wrong-kind');
 
-  const { number, series, sequence, status, createdAt } = before?.document ?? {
+  const { number, series, sequence, status, createdAt } = earlier ?? {
     ...(await takeNumber(context, sale.business, draft.kind)),
     status: 'draft',
     createdAt: context.moment.now,
   };
-  const document = { ...before?.document, ...draft, number, series, sequence, status, createdAt };
+  const document = { ...earlier, ...draft, number, series, sequence, status, createdAt };
   if (before) checkEdit(before, document, agreedToRefund);
   const issues = draft.kind === 'invoice' && !keepAsDraft;
   await writeDocument(context, { ...document, status: issues ? statusAfter(document, 'issue') : status });

@@ -1,4 +1,4 @@
-import type { Business, Client, Day, DocumentKind, DocumentStatus, Statement } from '@baker/domain';
+import type { Business, Client, Day, DocumentKind, DocumentStatus, Order, Statement } from '@baker/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { QueryContext } from '../context';
 import type { DocumentFiguresTable, Tables } from '../database/tables';
@@ -81,13 +81,16 @@ export interface DocumentDetail {
   client: Client;
   /** The quote that an invoice came from, or the invoice that a quote became. */
   partner?: Statement;
+  /** Absent too when it has been deleted, or has not reached this phone. */
+  order?: Order;
 }
 
 export async function document(context: QueryContext, id: string): Promise<DocumentDetail | null> {
   const sale = await readSale(context, id);
   const statement = statementIn(sale, id);
   if (!statement) return null;
-  const { clientId, createdAt } = statement.document;
+  const { clientId, orderId, createdAt } = statement.document;
+  const order = orderId === undefined ? undefined : await readRecord(context, 'orders', orderId);
   return {
     statement,
     business: sale.business,
@@ -97,5 +100,6 @@ export async function document(context: QueryContext, id: string): Promise<Docum
       createdAt,
     },
     partner: statement === sale.quote ? sale.invoice : sale.quote,
+    order: order?.deletedAt === undefined ? order : undefined,
   };
 }

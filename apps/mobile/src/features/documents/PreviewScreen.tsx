@@ -1,9 +1,11 @@
 import { trial } from '@baker/domain';
 import type { DocumentDetail } from '@baker/store';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '@/components/Button';
 import { NothingHere } from '@/components/NothingHere';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { dotted } from '@/components/words';
 import { useFormat } from '@/data/business';
@@ -14,7 +16,8 @@ import { radius, space, themedStyles } from '@/theme';
 import { actionPlan } from './action-plan';
 import { ActionPill } from './components/ActionPill';
 import { DocumentScreenOf } from './components/DocumentScreenOf';
-import { printableOf, useSharePdf } from './printing';
+import { usePrintPhotos } from './print-photos';
+import { missingPhotosText, photosFor, printableOf, useSharePdf } from './printing';
 import { useDocumentActions } from './useDocumentActions';
 
 function Preview({ detail, entryId }: { detail: DocumentDetail; entryId?: string }): ReactElement {
@@ -23,13 +26,17 @@ function Preview({ detail, entryId }: { detail: DocumentDetail; entryId?: string
   const today = useToday();
   const actions = useDocumentActions(detail);
   const shareReceipt = useSharePdf(detail, entryId);
-  const { result: printable } = trial(detail, () => printableOf(detail, entryId, format, today));
+  const wanted = useMemo(() => photosFor(detail, entryId), [detail, entryId]);
+  const photos = usePrintPhotos(wanted);
+  const missing = photos ? wanted.filter(({ key }) => !photos.has(key)).length : 0;
+  const { result: printable } = trial(detail, () => printableOf(detail, entryId, { format, today, photos }));
   const isReceipt = entryId !== undefined;
   return (
     <Screen
       fixed
       title={isReceipt ? 'Receipt' : 'Preview'}
       subtitle={dotted(detail.statement.document.number, detail.client.name)}
+      notice={missing > 0 && <Notice tone="second" message={missingPhotosText(missing)} />}
       actions={
         isReceipt ? (
           <Button grow icon="share-outline" label="Share receipt" onPress={shareReceipt} />
@@ -40,7 +47,11 @@ function Preview({ detail, entryId }: { detail: DocumentDetail; entryId?: string
     >
       {printable ? (
         <View style={styles.page}>
-          <PagePreview {...printable} />
+          {photos ? (
+            <PagePreview {...printable} />
+          ) : (
+            <ActivityIndicator aria-label="Loading" style={styles.waiting} />
+          )}
         </View>
       ) : (
         <NothingHere icon="receipt-outline" title="No receipt" message="That payment has been removed." />
@@ -58,6 +69,7 @@ export function PreviewScreen({ route: { params } }: RouteProps<'Preview'>): Rea
 }
 
 const useStyles = themedStyles((palette) => ({
+  waiting: { flex: 1 },
   page: {
     flex: 1,
     margin: space.sm,

@@ -1,31 +1,52 @@
-import type { Day, Formatter } from '@baker/domain';
-import { documentPrintable, paperForRegion, type Printable, receiptPrintable } from '@baker/paperwork';
+import {
+  documentPrintable,
+  type PageSettings,
+  paperForRegion,
+  photosOn,
+  type Printable,
+  type PrintedPhoto,
+  receiptPrintable,
+} from '@baker/paperwork';
 import type { DocumentDetail } from '@baker/store';
 import { useRef } from 'react';
+import { confirm } from '@/components/overlays';
+import { toastDone } from '@/components/toast';
+import { countOf } from '@/components/words';
 import { useFormat } from '@/data/business';
 import { useAttempt } from '@/data/failure';
+import { usePhotoShelf } from '@/data/photos';
 import { useRun, useStore } from '@/data/store';
 import { useToday } from '@/data/today';
 import { region } from '@/platform/region';
 import { sharePdf } from '@/platform/share';
+import { printPhotos } from './print-photos';
 
 const paper = paperForRegion(region.code);
+/** More than these take long enough for Share to seem dead. */
+const QUICK_PHOTOS = 5;
 
 /** The document's own page, or the receipt of one of its entries. */
 export function printableOf(
   detail: DocumentDetail,
   entryId: string | undefined,
-  format: Formatter,
-  today: Day,
+  settings: Omit<PageSettings, 'paper'>,
 ): Printable {
-  const settings = { format, paper, today };
   return entryId === undefined
-    ? documentPrintable(detail, settings)
-    : receiptPrintable(detail, entryId, settings);
+    ? documentPrintable(detail, { ...settings, paper })
+    : receiptPrintable(detail, entryId, { ...settings, paper });
+}
+
+export function photosFor(detail: DocumentDetail, entryId: string | undefined): PrintedPhoto[] {
+  return photosOn(entryId === undefined ? 'document' : 'receipt', detail);
+}
+
+export function missingPhotosText(count: number): string {
+  return `${countOf(count, 'picture')} ${count === 1 ? 'has' : 'have'} not reached this phone yet.`;
 }
 
 export function useSharePdf(detail: DocumentDetail, entryId?: string): () => void {
   const store = useStore();
+  const shelf = usePhotoShelf();
   const run = useRun();
   const format = useFormat();
   const today = useToday();
@@ -35,10 +56,20 @@ export function useSharePdf(detail: DocumentDetail, entryId?: string): () => voi
 
   const share = async (): Promise<void> => {
     const { id } = detail.statement.document;
+    const wanted = photosFor(detail, entryId);
+    if (wanted.length > QUICK_PHOTOS) toastDone(`Getting ${wanted.length} pictures ready…`);
+    const photos = await printPhotos(shelf, wanted);
+    const missing = wanted.length - photos.size;
+    const question = {
+      title: 'Share without every picture?',
+      message: missingPhotosText(missing),
+      yes: 'Share anyway',
+    };
+    if (missing > 0 && !(await confirm(question))) return;
     // Sharing a draft issues it, and the client's copy must not say Draft.
     if (detail.statement.status === 'draft') await run('stepDocument', { id, step: 'issue' });
     const issued = (await store.query('document', id)) ?? detail;
-    await sharePdf(printableOf(issued, entryId, format, today), paper);
+    await sharePdf(printableOf(issued, entryId, { format, today, photos }), paper);
   };
   return () => {
     if (sharing.current) return;

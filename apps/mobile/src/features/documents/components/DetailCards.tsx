@@ -1,4 +1,4 @@
-import { type Statement, toMoney } from '@baker/domain';
+import { dayAndTimeOf, orderTitle, type Statement, toMoney } from '@baker/domain';
 import type { DocumentDetail } from '@baker/store';
 import type { ReactElement } from 'react';
 import { Divider } from 'react-native-paper';
@@ -6,6 +6,7 @@ import { AmountRow } from '@/components/AmountRow';
 import { Card } from '@/components/Card';
 import { FigureBlock, FigureLine } from '@/components/Figures';
 import { LinkRow } from '@/components/LinkRow';
+import { Photo } from '@/components/Photo';
 import { useFormat } from '@/data/business';
 import { ONCE, useGo } from '@/navigation/routes';
 import { TotalsLines } from './TotalsLines';
@@ -17,6 +18,7 @@ export function ItemsCard({ statement: { document, totals } }: { statement: Stat
       {document.lines.map((line, position) => (
         <AmountRow
           key={line.id}
+          badge={line.photoKey && <Photo photoKey={line.photoKey} label={`Photo of ${line.description}`} />}
           title={line.description}
           detail={`${number(line.quantity)} × ${money(toMoney(line.unitPrice))}`}
           amount={money(totals.lines[position] ?? 0)}
@@ -29,7 +31,7 @@ export function ItemsCard({ statement: { document, totals } }: { statement: Stat
 }
 
 export function ParticularsCard({
-  detail: { statement, client, partner },
+  detail: { statement, client, partner, order },
 }: {
   detail: DocumentDetail;
 }): ReactElement {
@@ -50,6 +52,14 @@ export function ParticularsCard({
         detail="Client"
         onPress={() => go.navigate('Client', { id: client.id }, ONCE)}
       />
+      {order && (
+        <LinkRow
+          icon="calendar-outline"
+          label={orderTitle(order)}
+          detail={`The order, for ${format.day(dayAndTimeOf(order.dueAt).day)}`}
+          onPress={() => go.navigate('Order', { id: order.id }, ONCE)}
+        />
+      )}
       {partner && (
         <LinkRow
           icon="link-outline"

@@ -1,4 +1,3 @@
-import { documentTotals, shareOf, type Totals, type Trial, trial, type Money, toMoney } from '@baker/domain';
 import type { ReactElement } from 'react';
 import { useWatch, useFormContext } from 'react-hook-form';
 import { Card } from '@/components/Card';
@@ -10,48 +9,18 @@ import { useFormat } from '@/data/business';
 import { DayEntry, SegmentEntry } from '@/forms/ChoiceEntry';
 import { MoneyEntry, NumberEntry } from '@/forms/TextEntry';
 import { TotalsLines } from '../components/TotalsLines';
-import { asksForDeposit, type DocumentForm, type TypedDocument } from './document-form';
+import { asksForDeposit, type TypedDocument } from './document-form';
+import { useLiveFigures } from './live-figures';
 
-interface Props {
-  schema: DocumentForm['charges'];
-}
-
-interface LiveFigures extends Totals {
-  taxPct: string;
-  deposit: Money;
-  /** More was typed than there is to take it from. */
-  capped: Record<'discount' | 'deposit', boolean>;
-}
-
-function useLiveTotals({ schema }: Props): Trial<LiveFigures> {
-  const { currency } = useFormat();
-  const [lines, discount, taxPct, shipping, deposit] = useWatch<TypedDocument>({
-    name: ['lines', 'discount', 'taxPct', 'shipping', 'deposit'],
-  });
-  return trial(schema.safeParse({ lines, discount, taxPct, shipping, deposit }).data, (charges) => {
-    const totals = documentTotals(charges, currency);
-    const { type, value } = charges.deposit;
-    return {
-      ...totals,
-      taxPct: charges.taxPct,
-      deposit: shareOf(totals.total, type, value, currency),
-      capped: {
-        discount: charges.discountType === 'amount' && toMoney(charges.discountValue) > totals.subtotal,
-        deposit: type === 'amount' && toMoney(value) > totals.total,
-      },
-    };
-  });
-}
-
-export function LiveTotal(props: Props): ReactElement {
+export function LiveTotal(): ReactElement {
   const format = useFormat();
-  const { result } = useLiveTotals(props);
+  const { result } = useLiveFigures();
   return <PillFigure label="Total" value={result ? format.money(result.total) : '—'} />;
 }
 
-function LiveTotalsLines(props: Props): ReactElement {
+function LiveTotalsLines(): ReactElement {
   const format = useFormat();
-  const { result, refusal } = useLiveTotals(props);
+  const { result, refusal } = useLiveFigures();
   if (result)
     return (
       <>
@@ -71,9 +40,9 @@ function LiveTotalsLines(props: Props): ReactElement {
   );
 }
 
-function LiveDeposit(props: Props): ReactElement {
+function LiveDeposit(): ReactElement {
   const format = useFormat();
-  const { result } = useLiveTotals(props);
+  const { result } = useLiveFigures();
   return (
     <>
       {result?.capped.deposit && (
@@ -109,7 +78,7 @@ function ShareFields({ name, label }: { name: 'discount' | 'deposit'; label: str
   );
 }
 
-export function TotalCard(props: Props): ReactElement {
+export function TotalCard(): ReactElement {
   return (
     <Card title="Total">
       <ShareFields name="discount" label="Discount" />
@@ -117,12 +86,12 @@ export function TotalCard(props: Props): ReactElement {
         <NumberEntry name="taxPct" label="Tax" after="%" />
         <MoneyEntry name="shipping" label="Shipping" />
       </Pair>
-      <LiveTotalsLines {...props} />
+      <LiveTotalsLines />
     </Card>
   );
 }
 
-export function DepositCard(props: Props): ReactElement {
+export function DepositCard(): ReactElement {
   const asks = useWatch<TypedDocument, 'deposit.value', TypedDocument, boolean>({
     name: 'deposit.value',
     compute: asksForDeposit,
@@ -133,7 +102,7 @@ export function DepositCard(props: Props): ReactElement {
       {asks && (
         <>
           <DayEntry name="depositDueDate" label="Deposit due by" />
-          <LiveDeposit {...props} />
+          <LiveDeposit />
         </>
       )}
     </Card>

@@ -1,22 +1,21 @@
-import { type Day, field, type Money, Refusal } from '@baker/domain';
-import type { DocumentDetail, DocumentDraft } from '@baker/store';
+import { type Day, dayAndTimeOf, field, type Money, Refusal, usualEndDate } from '@baker/domain';
+import type { DocumentDetail, DocumentDraft, QueryResult } from '@baker/store';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useForm, useFormContext } from 'react-hook-form';
-import { Button, RoundButton } from '@/components/Button';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { namedChoices } from '@/components/Choices';
-import { Pair, Row, Stack } from '@/components/layout';
+import { Pair } from '@/components/layout';
+import { both } from '@/components/Loaded';
 import { confirm } from '@/components/overlays';
 import { ScreenOf } from '@/components/Screen';
 import { useBusiness, useFormat } from '@/data/business';
-import { useRead, useRun } from '@/data/store';
+import { useEditing, useRead, useRun } from '@/data/store';
 import { useToday } from '@/data/today';
-import { DayEntry, PickerEntry } from '@/forms/ChoiceEntry';
+import { DayEntry } from '@/forms/ChoiceEntry';
+import { ClientEntry } from '@/forms/ClientEntry';
 import { FormScreen } from '@/forms/FormScreen';
-import { BesideField } from '@/forms/Labelled';
 import { TextEntry } from '@/forms/TextEntry';
-import { useCreated } from '@/forms/useCreated';
 import { useLeaveGuard } from '@/forms/useLeaveGuard';
 import { useSubmit } from '@/forms/useSubmit';
 import { type RouteProps, type Routes, useGo } from '@/navigation/routes';
@@ -24,44 +23,22 @@ import { DepositCard, LiveTotal, TotalCard } from './ChargesCards';
 import {
   blankDocument,
   documentForm,
+  documentForOrder,
   type TypedDocument,
   typedDocument,
-  usualEndDate,
 } from './document-form';
 import { LinesCard } from './LinesCard';
+import { LiveFiguresProvider } from './live-figures';
+import { OrderDayOffer } from './OrderDayOffer';
+import { ProfitCard } from './ProfitCard';
 
-function ClientField({ chosenId }: { chosenId?: string }): ReactElement {
-  const go = useGo();
-  const { setValue } = useFormContext<TypedDocument>();
-  const { data: clients } = useRead('clientNames', chosenId);
-  const choices = useMemo(() => namedChoices(clients ?? []), [clients]);
-  const newClientId = useCreated(clients ?? [], ({ id }) =>
-    setValue('clientId', id, { shouldDirty: true, shouldValidate: true }),
-  );
-  return (
-    <Row top gap="sm">
-      <Stack grow>
-        <PickerEntry name="clientId" label="Client" choices={choices} />
-      </Stack>
-      <BesideField>
-        <RoundButton
-          filled
-          label="New client"
-          icon="person-add-outline"
-          onPress={() => go.navigate('ClientForm', { id: newClientId() })}
-        />
-      </BesideField>
-    </Row>
-  );
-}
-
-function DocumentEditor({
-  params,
-  detail,
-}: {
+interface Props {
   params: Routes['DocumentForm'];
   detail: DocumentDetail | null;
-}): ReactElement {
+  fromOrder: QueryResult<'draftFromOrder'>;
+}
+
+function DocumentEditor({ params, detail, fromOrder }: Props): ReactElement {
   const go = useGo();
   const run = useRun();
   const surroundings = { business: useBusiness(), today: useToday(), format: useFormat() };
@@ -69,11 +46,13 @@ function DocumentEditor({
   const [opened] = useState(detail?.statement);
   const kind = opened?.document.kind ?? (params.kind === 'quote' ? 'quote' : 'invoice');
   const schemas = useMemo(() => documentForm(params.id, kind, format), [params.id, kind, format]);
-  const [defaultValues] = useState(() =>
-    opened
-      ? typedDocument(opened.document, surroundings)
-      : blankDocument(kind, params.clientId ?? '', surroundings),
-  );
+  const [defaultValues] = useState(() => {
+    if (opened) return typedDocument(opened.document, surroundings);
+    if (fromOrder) return documentForOrder(kind, fromOrder, surroundings);
+    return blankDocument(kind, params.clientId ?? '', surroundings);
+  });
+  const [link] = useState(!opened && fromOrder ? { orderId: params.orderId } : {});
+  const dayOfOrder = detail?.order ? dayAndTimeOf(detail.order.dueAt).day : fromOrder?.dueDay;
   const form = useForm<TypedDocument, unknown, DocumentDraft>({
     mode: 'onTouched',
     resolver: zodResolver(schemas.whole),
@@ -85,7 +64,12 @@ function DocumentEditor({
 
   const write = async (draft: DocumentDraft, keepAsDraft: boolean, agreedToRefund?: Money): Promise<void> => {
     try {
-      await run('saveDocument', { draft, keepAsDraft, agreedToRefund });
+      await run('saveDocument', {
+        draft: { ...draft, ...link },
+        keepAsDraft,
+        agreedToRefund,
+        isEdit: !!opened,
+      });
     } catch (error) {
       if (!(error instanceof Refusal) || error.code !== 'total-below-paid') throw error;
       const question = {
@@ -115,43 +99,54 @@ function DocumentEditor({
   };
 
   return (
-    <FormScreen
-      title={opened ? `Edit ${opened.document.number}` : `New ${kind}`}
-      form={form}
-      saving={saving}
-      saveLabel={`Save ${kind}`}
-      summary={<LiveTotal schema={schemas.charges} />}
-      onSave={(draft) => save(draft)}
-    >
-      <Card>
-        <ClientField chosenId={opened?.document.clientId ?? params.clientId} />
-        <Pair>
-          <DayEntry name="issueDate" label="Issue date" onChosen={moveEndDate} />
-          <DayEntry name="endDate" label={kind === 'quote' ? 'Valid until' : 'Due date'} />
-        </Pair>
-      </Card>
-      <LinesCard />
-      <TotalCard schema={schemas.charges} />
-      <DepositCard schema={schemas.charges} />
-      <Card title="Terms and notes">
-        <TextEntry multiline name="terms" label="Payment terms" placeholder="The deposit holds your date." />
-        <TextEntry multiline name="notes" label="Notes" hint="Both are printed for your client." />
-      </Card>
-      {isUnissuedInvoice && (
-        <Button
-          kind="secondary"
-          label="Save as draft"
-          onPress={() => saving.submit((draft) => save(draft, true))}
-        />
-      )}
-    </FormScreen>
+    <LiveFiguresProvider control={form.control} schema={schemas.charges}>
+      <FormScreen
+        title={opened ? `Edit ${opened.document.number}` : `New ${kind}`}
+        form={form}
+        saving={saving}
+        saveLabel={`Save ${kind}`}
+        summary={<LiveTotal />}
+        onSave={(draft) => save(draft)}
+      >
+        <Card>
+          <ClientEntry chosenId={defaultValues.clientId || undefined} />
+          <Pair>
+            <DayEntry name="issueDate" label="Issue date" onChosen={moveEndDate} />
+            <DayEntry name="endDate" label={kind === 'quote' ? 'Valid until' : 'Due date'} />
+          </Pair>
+          {kind === 'invoice' && dayOfOrder !== undefined && <OrderDayOffer orderDay={dayOfOrder} />}
+        </Card>
+        <LinesCard />
+        <TotalCard />
+        <ProfitCard />
+        <DepositCard />
+        <Card title="Terms and notes">
+          <TextEntry
+            multiline
+            name="terms"
+            label="Payment terms"
+            placeholder="The deposit holds your date."
+          />
+          <TextEntry multiline name="notes" label="Notes" hint="Both are printed for your client." />
+        </Card>
+        {isUnissuedInvoice && (
+          <Button
+            kind="secondary"
+            label="Save as draft"
+            onPress={() => saving.submit((draft) => save(draft, true))}
+          />
+        )}
+      </FormScreen>
+    </LiveFiguresProvider>
   );
 }
 
 export function DocumentFormScreen({ route: { params } }: RouteProps<'DocumentForm'>): ReactElement {
+  useEditing(params.id);
+  const query = both(useRead('document', params.id), useRead('draftFromOrder', params.orderId));
   return (
-    <ScreenOf title="Edit" query={useRead('document', params.id)}>
-      {(detail) => <DocumentEditor params={params} detail={detail} />}
+    <ScreenOf title="Edit" query={query}>
+      {([detail, fromOrder]) => <DocumentEditor params={params} detail={detail} fromOrder={fromOrder} />}
     </ScreenOf>
   );
 }

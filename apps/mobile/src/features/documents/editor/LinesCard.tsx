@@ -1,29 +1,30 @@
-import { field, moneyText } from '@baker/domain';
-import { memo, type ReactElement, useMemo } from 'react';
+import { type CataloguePick, field } from '@baker/domain';
+import { memo, type ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { Divider } from 'react-native-paper';
 import { Button, RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { namedChoices } from '@/components/Choices';
 import { Pair, Row, Stack } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { Picker } from '@/components/Picker';
-import { toastFailure } from '@/components/toast';
 import { useFormat } from '@/data/business';
-import { useAttempt } from '@/data/failure';
-import { useRead, useStore } from '@/data/store';
+import { openCatalogue } from '@/features/catalogue';
+import { typedAmount } from '@/forms/inputs';
 import { BesideField } from '@/forms/Labelled';
+import { PhotoEntry } from '@/forms/PhotoEntry';
 import { MoneyEntry, NumberEntry, TextEntry } from '@/forms/TextEntry';
 import { useRemoveRow } from '@/forms/useRemoveRow';
 import { blankLine, type TypedDocument } from './document-form';
 
 const LineFields = memo(function LineFields({
   position,
+  unitCost,
   onRemove,
 }: {
   position: number;
+  unitCost?: string;
   onRemove?: (position: number) => void;
 }) {
+  const format = useFormat();
   const nth = position + 1;
   return (
     <Stack gap="sm">
@@ -55,8 +56,10 @@ const LineFields = memo(function LineFields({
           name={`lines.${position}.unitPrice`}
           label="Unit price"
           spoken={`Unit price of item ${nth}`}
+          hint={unitCost && `Costs you ${format.finePrice(unitCost)}`}
         />
       </Pair>
+      <PhotoEntry bare name={`lines.${position}.photoKey`} label="Photo" spoken={`Photo of item ${nth}`} />
       <Divider />
     </Stack>
   );
@@ -67,33 +70,27 @@ export function LinesCard(): ReactElement {
   const { control, getValues } = useFormContext<TypedDocument>();
   const { fields, append, remove, update } = useFieldArray({ control, name: 'lines', keyName: 'key' });
   const removeRow = useRemoveRow(remove);
-  const store = useStore();
-  const attempt = useAttempt();
-  const recipes = useRead('recipeNames').data;
-  const recipeChoices = useMemo(() => namedChoices(recipes ?? []), [recipes]);
+  // A document keeps one line. Typing over one from a recipe would leave its cost on something else.
+  const clearRow = (): void => update(0, blankLine());
 
-  const addRecipe = async (recipeId: string): Promise<void> => {
-    const { recipe, pricing } = (await store.query('pricedRecipe', recipeId)) ?? {};
-    if (!recipe || typeof pricing !== 'object')
-      return toastFailure('That recipe has no price yet. Finish it under Costing.');
+  const addPick = ({ label, unitPrice, unitCost, productKey }: CataloguePick): void => {
     // The line keeps today's price and cost, whatever happens to the recipe later.
-    const line = {
-      ...blankLine(),
-      description: recipe.name,
-      unitPrice: format.typedMoney(pricing.charged),
-      unitCost: moneyText(pricing.cost),
-      productKey: recipeId,
-    };
-    const last = getValues('lines').at(-1);
-    if (last?.description === '' && last.unitPrice === '')
-      update(fields.length - 1, { ...line, quantity: last.quantity });
-    else append(line, { shouldFocus: false });
+    const priced = { description: label, unitPrice: typedAmount(format, unitPrice), unitCost, productKey };
+    const lines = getValues('lines');
+    const last = lines.at(-1);
+    if (last?.description === '' && last.unitPrice === '') update(lines.length - 1, { ...last, ...priced });
+    else append({ ...blankLine(), ...priced }, { shouldFocus: false });
   };
 
   return (
     <Card title="Items">
-      {fields.map(({ key }, position) => (
-        <LineFields key={key} position={position} onRemove={fields.length > 1 ? removeRow : undefined} />
+      {fields.map(({ key, unitCost, productKey }, position) => (
+        <LineFields
+          key={key}
+          position={position}
+          unitCost={unitCost}
+          onRemove={fields.length > 1 ? removeRow : productKey === undefined ? undefined : clearRow}
+        />
       ))}
       {fields.length >= field.LIMITS.rows ? (
         <Notice tone="second" message={`A document holds at most ${field.LIMITS.rows} items.`} />
@@ -105,15 +102,12 @@ export function LinesCard(): ReactElement {
             label="Add an item"
             onPress={() => append(blankLine(), { focusName: `lines.${fields.length}.description` })}
           />
-          {recipeChoices.length > 0 && (
-            <Picker
-              label="Recipe"
-              prompt="Add a recipe at its price"
-              choices={recipeChoices}
-              value={undefined}
-              onChange={(id) => attempt(() => addRecipe(id))}
-            />
-          )}
+          <Button
+            kind="secondary"
+            icon="book-outline"
+            label="Add from recipes and designs"
+            onPress={() => openCatalogue(addPick)}
+          />
         </>
       )}
     </Card>

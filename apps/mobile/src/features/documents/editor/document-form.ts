@@ -2,15 +2,18 @@ import {
   type Business,
   type Charges,
   type Day,
+  depositDueBy,
   type DocumentKind,
   field,
   type Formatter,
+  type LineItem,
   lineItemSchema,
-  plusDays,
   type SalesDocument,
   type ShareType,
+  usualDepositDate,
+  usualEndDate,
 } from '@baker/domain';
-import type { DocumentDraft } from '@baker/store';
+import type { DocumentDraft, QueryResult } from '@baker/store';
 import { z } from 'zod';
 import { numberInput, orBlank, orZero, typedAmount, typedOrBlank, unlessZero } from '@/forms/inputs';
 import { newId } from '@/platform/ids';
@@ -20,7 +23,9 @@ export interface TypedLine {
   description: string;
   quantity: string;
   unitPrice: string;
-  /** Carried along from a recipe. Neither has a field. */
+  /** Blank for none. */
+  photoKey: string;
+  /** Carried along from a recipe or a design. Neither has a field. */
   unitCost?: string;
   productKey?: string;
 }
@@ -39,9 +44,6 @@ interface TypedShare {
   value: string;
 }
 
-const QUOTE_VALID_DAYS = 30;
-const DEPOSIT_DAYS = 7;
-
 /** A percentage or an amount, as its type says. Blank is 0. */
 function shareInput(format: Formatter): z.ZodType<TypedShare, TypedShare> {
   const share = <Type extends ShareType>(
@@ -55,10 +57,15 @@ function shareInput(format: Formatter): z.ZodType<TypedShare, TypedShare> {
   ]);
 }
 
+export interface TypedCharges extends Charges {
+  lines: Pick<LineItem, 'quantity' | 'unitPrice' | 'unitCost'>[];
+  deposit: TypedShare;
+}
+
 export interface DocumentForm {
   whole: z.ZodType<DocumentDraft, TypedDocument>;
   /** Only the numbers, for the live total. A line with no price yet adds nothing. */
-  charges: z.ZodType<Charges & { deposit: TypedShare }>;
+  charges: z.ZodType<TypedCharges>;
 }
 
 export function documentForm(id: string, kind: DocumentKind, format: Formatter): DocumentForm {
@@ -72,7 +79,7 @@ export function documentForm(id: string, kind: DocumentKind, format: Formatter):
   };
   const line = lineItemSchema
     .pick({ id: true, description: true, unitCost: true, productKey: true })
-    .extend({ quantity, unitPrice: money });
+    .extend({ quantity, unitPrice: money, photoKey: orBlank(field.id) });
   const flatten = <Read extends { discount: TypedShare }>({
     discount,
     ...rest
@@ -115,7 +122,10 @@ export function documentForm(id: string, kind: DocumentKind, format: Formatter):
       deposit: asksForDeposit(deposit.value) ? { ...deposit, dueDate: depositDueDate } : undefined,
     }));
   const charges = z
-    .object({ ...extras, lines: z.array(z.object({ quantity, unitPrice: orZero(money) })) })
+    .object({
+      ...extras,
+      lines: z.array(line.pick({ quantity: true, unitCost: true }).extend({ unitPrice: orZero(money) })),
+    })
     .transform(flatten);
   return { whole, charges };
 }
@@ -125,15 +135,16 @@ export function asksForDeposit(value: string): boolean {
 }
 
 export function blankLine(): TypedLine {
-  return { id: newId(), description: '', quantity: '1', unitPrice: '' };
+  return { id: newId(), description: '', quantity: '1', unitPrice: '', photoKey: '' };
 }
 
-export function usualEndDate(kind: DocumentKind, issueDate: Day, business: Business): Day {
-  return plusDays(issueDate, kind === 'quote' ? QUOTE_VALID_DAYS : business.termsDays);
-}
-
-function usualDepositDate(kind: DocumentKind, today: Day, business: Business): Day {
-  return plusDays(today, kind === 'quote' ? DEPOSIT_DAYS : Math.min(DEPOSIT_DAYS, business.termsDays));
+export function typedLine(line: LineItem, format: Formatter): TypedLine {
+  const { id, description, quantity, unitPrice, unitCost, productKey, photoKey = '' } = line;
+  return {
+    ...{ id, description, unitCost, productKey, photoKey },
+    quantity: format.number(quantity),
+    unitPrice: typedAmount(format, unitPrice),
+  };
 }
 
 export interface Surroundings {
@@ -162,11 +173,27 @@ export function blankDocument(
   };
 }
 
+export function documentForOrder(
+  kind: DocumentKind,
+  { clientId, lines, discount }: NonNullable<QueryResult<'draftFromOrder'>>,
+  surroundings: Surroundings,
+): TypedDocument {
+  const { format } = surroundings;
+  const value = typedAmount(format, unlessZero(discount));
+  return {
+    ...blankDocument(kind, clientId, surroundings),
+    lines: lines.map((line) => typedLine(line, format)),
+    discount: { type: value === '' ? 'pct' : 'amount', value },
+  };
+}
+
 export function typedDocument(
   document: SalesDocument,
   { business, today, format }: Surroundings,
 ): TypedDocument {
-  const { kind, clientId, issueDate, deposit, terms, notes = '' } = document;
+  const { kind, clientId, issueDate, terms, notes = '' } = document;
+  // An invoice converted by the first release can hold a later date, which the form would refuse.
+  const deposit = depositDueBy(document.deposit, document.dueDate);
   const typedShare = (type: ShareType, value: string | undefined): TypedShare => ({
     type,
     value: (type === 'pct' ? typedOrBlank : typedAmount)(format, unlessZero(value)),
@@ -174,11 +201,7 @@ export function typedDocument(
   return {
     ...{ clientId, issueDate, terms, notes },
     endDate: document.dueDate ?? document.validUntil ?? usualEndDate(kind, issueDate, business),
-    lines: document.lines.map(({ id, description, quantity, unitPrice, unitCost, productKey }) => ({
-      ...{ id, description, unitCost, productKey },
-      quantity: format.number(quantity),
-      unitPrice: typedAmount(format, unitPrice),
-    })),
+    lines: document.lines.map((line) => typedLine(line, format)),
     discount: typedShare(document.discountType, document.discountValue),
     taxPct: typedOrBlank(format, unlessZero(document.taxPct)),
     shipping: typedAmount(format, unlessZero(document.shipping)),

@@ -1,0 +1,25 @@
+import { type Day, field, shouldOfferOrderDay } from '@baker/domain';
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useBusiness, useFormat } from '@/data/business';
+import type { TypedDocument } from './document-form';
+
+export function OrderDayOffer({ orderDay }: { orderDay: Day }): ReactNode {
+  const business = useBusiness();
+  const format = useFormat();
+  const { control, setValue } = useFormContext<TypedDocument>();
+  const [issueDate, dueDate] = useWatch({ control, name: ['issueDate', 'endDate'] });
+  if (!field.day.safeParse(issueDate).success) return null;
+  if (!shouldOfferOrderDay(orderDay, issueDate, dueDate, business)) return null;
+  return (
+    <Notice tone="second" message={`The order is for ${format.day(orderDay)}, which is after this due date.`}>
+      <Button
+        kind="secondary"
+        label={`Make it due ${format.dayAndMonth(orderDay)}`}
+        onPress={() => setValue('endDate', orderDay, { shouldDirty: true, shouldValidate: true })}
+      />
+    </Notice>
+  );
+}

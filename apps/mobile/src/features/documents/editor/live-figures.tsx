@@ -1,0 +1,63 @@
+import {
+  type DocumentProfit,
+  documentProfit,
+  documentTotals,
+  type Money,
+  shareOf,
+  toMoney,
+  type Totals,
+  type Trial,
+  trial,
+} from '@baker/domain';
+import type { DocumentDraft } from '@baker/store';
+import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useFormat } from '@/data/business';
+import type { DocumentForm, TypedCharges, TypedDocument } from './document-form';
+
+interface LiveFigures extends Totals {
+  taxPct: string;
+  deposit: Money;
+  /** More was typed than there is to take it from. */
+  capped: Record<'discount' | 'deposit', boolean>;
+  profit?: DocumentProfit;
+}
+
+function figuresOf(charges: TypedCharges, currency: string): LiveFigures {
+  const totals = documentTotals(charges, currency);
+  const { type, value } = charges.deposit;
+  return {
+    ...totals,
+    taxPct: charges.taxPct,
+    deposit: shareOf(totals.total, type, value, currency),
+    capped: {
+      discount: charges.discountType === 'amount' && toMoney(charges.discountValue) > totals.subtotal,
+      deposit: type === 'amount' && toMoney(value) > totals.total,
+    },
+    profit: documentProfit(charges.lines, totals, currency),
+  };
+}
+
+const LiveFiguresContext = createContext<Trial<LiveFigures>>({});
+
+interface Props {
+  control: Control<TypedDocument, unknown, DocumentDraft>;
+  schema: DocumentForm['charges'];
+  children: ReactNode;
+}
+
+/** Works the figures out once a keystroke. Only the parts that show them are drawn again. */
+export function LiveFiguresProvider({ control, schema, children }: Props): ReactElement {
+  const { currency } = useFormat();
+  const typed = useWatch({ control, name: ['lines', 'discount', 'taxPct', 'shipping', 'deposit'] });
+  const figures = useMemo(() => {
+    const [lines, discount, taxPct, shipping, deposit] = typed;
+    const charges = schema.safeParse({ lines, discount, taxPct, shipping, deposit }).data;
+    return trial(charges, (read) => figuresOf(read, currency));
+  }, [typed, schema, currency]);
+  return <LiveFiguresContext value={figures}>{children}</LiveFiguresContext>;
+}
+
+export function useLiveFigures(): Trial<LiveFigures> {
+  return use(LiveFiguresContext);
+}
