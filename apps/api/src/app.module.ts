@@ -1,6 +1,7 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { JwtModule } from '@nestjs/jwt';
 import { minutes, ThrottlerModule } from '@nestjs/throttler';
+import { createSecretKey } from 'node:crypto';
 import type { Database } from './common/database/database';
 import { DatabaseModule } from './common/database/database.module';
 import { SETTINGS, type Settings } from './common/settings';
@@ -23,7 +24,8 @@ export class AppModule {
       module: AppModule,
       imports: [
         DatabaseModule.register(database),
-        JwtModule.register({ global: true, secret: signingSecret }),
+        // Given text, the library would try to read it as a public key on every call.
+        JwtModule.register({ global: true, secret: createSecretKey(signingSecret, 'utf8') }),
         ThrottlerModule.forRoot([{ ttl: minutes(1), limit: settings.signInTriesPerMinute }]),
       ],
       global: true,

@@ -4,7 +4,10 @@ import { type AddressInfo, connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { callsTo, newEmail, PASSWORD } from './calls';
+import { codeIn } from './mail';
 import { openApp } from './open-app';
+import { client } from './records';
+import { SMTP_PASSWORD, startSmtp } from './smtp';
 import { spawnApi, startApi } from './start-api';
 import { emptyStorage, tempFolder } from './storage';
 
@@ -61,6 +64,32 @@ test('the fullest log names each call and fault, but no secret and no /health', 
     { req: 'POST /auth/refresh', res: 500, err: expect.stringContaining('refresh_tokens') },
   ]);
   for (const secret of [PASSWORD, signIn.accessToken, signIn.refreshToken, signIn.account.email]) {
+    expect(server.output()).not.toContain(secret);
+  }
+});
+
+test('the fullest log holds no record, code or address, even when the database and the mail fail', async () => {
+  let code: string | undefined;
+  const smtp = await startSmtp((mail) => {
+    code = codeIn(mail.text);
+    throw new Error(`No room for ${mail.to.text}: ${code}`);
+  });
+  const { storage, database } = await openApp();
+  const { server, api } = await start({ ...storage, SMTP_URL: smtp.url, LOG_LEVEL: 'info' });
+  const signIn = await api.signedUp();
+  const { email } = signIn.account;
+  const secretClient = () => client({ name: 'Lady Marmalade' });
+  await api.pushed(signIn, { clients: [secretClient(), { ...secretClient(), id: 7 }] });
+  await api.pulled(signIn);
+  await database.schema.createIndex('in_the_way').unique().on('records').column('type').execute();
+  await api.push(signIn, { clients: [secretClient()] }).expect(500);
+  await api.reset({ email }).expect(202);
+  await expect.poll(server.output, { timeout: 30_000 }).toContain('SMTP_URL did not take the mail');
+  await api.reset({ email, code, password: PASSWORD }).expect(204);
+  await server.stop();
+
+  expect(server.output()).toContain('"req":"POST /sync","res":500');
+  for (const secret of ['Marmalade', code, email, PASSWORD, SMTP_PASSWORD, signIn.accessToken]) {
     expect(server.output()).not.toContain(secret);
   }
 });

@@ -2,7 +2,10 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { migrate } from '../src/common/database/migrate';
 import { openApp } from './open-app';
+import { client } from './records';
 import { administerPostgres, POSTGRES } from './storage';
+
+const SYNC_TABLES = ['records', 'past_writes', 'pushes', 'reset_codes', 'deleted_accounts'];
 
 test('a database from a newer version is refused', async () => {
   const { database, storage } = await openApp();
@@ -13,14 +16,31 @@ test('a database from a newer version is refused', async () => {
 
 test('a migration that fails part-way changes nothing', async () => {
   const { database } = await openApp();
-  const second = ['records', 'past_writes', 'pushes', 'reset_codes', 'deleted_accounts'];
-  for (const table of [...second, 'refresh_tokens', 'sign_ins', 'devices', 'accounts', 'kysely_migration']) {
+  for (const table of [
+    ...SYNC_TABLES,
+    'refresh_tokens',
+    'sign_ins',
+    'devices',
+    'accounts',
+    'kysely_migration',
+  ]) {
     await database.schema.dropTable(table).execute();
   }
   await database.schema.createTable('sign_ins').addColumn('in_the_way', 'text').execute();
 
   await expect(migrate(database)).rejects.toThrow('already exists');
   expect((await database.introspection.getTables()).map(({ name }) => name)).toEqual(['sign_ins']);
+});
+
+test('an account from before sync existed can sync after the upgrade', async () => {
+  const before = await openApp();
+  const signIn = await before.signedUp('phone');
+  for (const table of SYNC_TABLES) await before.database.schema.dropTable(table).execute();
+  await sql`delete from kysely_migration where name <> '0001-accounts'`.execute(before.database);
+
+  const api = await openApp(before.storage);
+  await api.pushed(signIn, { clients: [client()] });
+  expect(await api.pulled(signIn)).toMatchObject({ total: 1, series: '' });
 });
 
 if (POSTGRES) {

@@ -60,6 +60,15 @@ test('a browser on another origin may send a bearer token, but no cookies', asyn
   expect(headers['access-control-allow-credentials']).toBeUndefined();
 });
 
+test('a browser on another origin may delete an account', async () => {
+  const api = await openApp();
+  const { headers } = await api.http
+    .options('/account')
+    .set({ Origin: ORIGIN, 'Access-Control-Request-Method': 'DELETE' });
+
+  expect(headers['access-control-allow-methods']).toContain('DELETE');
+});
+
 test('tokens are never cached', async () => {
   const api = await openApp();
   const { headers } = await api.signup({ email: newEmail(), password: PASSWORD });

@@ -1,9 +1,9 @@
+import { verify } from '@node-rs/argon2';
 import { expect, test, vi } from 'vitest';
-import { passwordMatches } from '../src/modules/auth/passwords';
 import { newEmail } from './calls';
 import { openApp } from './open-app';
 
-vi.mock('../src/modules/auth/passwords', { spy: true });
+vi.mock('@node-rs/argon2', { spy: true });
 
 // Compares the work done, since a stopwatch is unreliable on a busy machine.
 test('an unknown email costs the same hashing as a wrong password', async () => {
@@ -13,7 +13,7 @@ test('an unknown email costs the same hashing as a wrong password', async () => 
   await api.login({ email, password: 'not the password' });
   await api.login({ email: newEmail(), password: 'not the password' });
 
-  const costs = vi.mocked(passwordMatches).mock.calls.map(([, hash]) => hash.split('$').slice(1, 4));
+  const costs = vi.mocked(verify).mock.calls.map(([hash]) => hash.split('$').slice(1, 4));
   expect(costs).toHaveLength(2);
   expect(costs[1]).toEqual(costs[0]);
 });

@@ -40,6 +40,22 @@ test('each account counts its own devices, and a failed login counts none', asyn
   expect((await api.signedUp('shared-tablet')).series).toBe('');
 });
 
+test('a takeover gives the old owner a letter that the account has never used', async () => {
+  const api = await openApp();
+  const paul = await api.signedUp('old');
+  const old = await api.signedUp('old');
+  const replacement = await api.loggedIn(old, 'new');
+  const series = () => Promise.all([old, replacement].map(async (one) => (await api.pulled(one)).series));
+
+  for (let tries = 0; tries < 2; tries++) await api.takeSeries(replacement).expect(200, { series: '' });
+  expect(await series()).toEqual(['C', '']);
+  expect((await api.loggedIn(old, 'tablet')).series).toBe('D');
+  await api.takeSeries(old).expect(200);
+  expect(await series()).toEqual(['', 'E']);
+  expect((await api.refreshed(paul)).series).toBe('');
+  await api.takeSeries(await api.loggedIn(old)).expect(400);
+});
+
 test('devices that race through two servers on one database never share a series', async () => {
   const first = await openApp();
   // SQLite blocks its process while it waits for a lock, so two of them cannot take turns in this one.

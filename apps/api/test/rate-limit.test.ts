@@ -16,6 +16,19 @@ test.each([
   expect(statuses).toEqual([...Array(30).fill(usualStatus), ...Array(70).fill(429)]);
 });
 
+test.each([
+  ['asking for a code', 202, (api, { account }) => api.reset({ email: account.email })],
+  ['guessing a code', 400, (api) => api.reset({ ...someone(), code: 'GUESS' })],
+  ['guessing the password to delete an account', 403, (api, signIn) => api.deleteAccount(signIn, 'guess')],
+])('%s is limited for each caller behind a proxy', async (_, usualStatus, call) => {
+  const api = await openApp({ SIGN_IN_TRIES_PER_MINUTE: '1', TRUST_PROXY: '1' });
+  const signIn = await api.signedUp();
+
+  await call(api, signIn).set('X-Forwarded-For', '192.0.2.1').expect(usualStatus);
+  await call(api, signIn).set('X-Forwarded-For', '192.0.2.9, 192.0.2.1').expect(429);
+  await call(api, signIn).set('X-Forwarded-For', '192.0.2.2').expect(usualStatus);
+});
+
 test('a limited caller is told to wait, stays signed in, and may try again a minute later', async () => {
   const api = await openApp({ SIGN_IN_TRIES_PER_MINUTE: '1' });
   const signIn = await api.signedUp();

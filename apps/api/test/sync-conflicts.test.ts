@@ -72,6 +72,13 @@ describe('two edits of one version', () => {
     expect(await stored()).toEqual({ clients: [synced({ ...one, writeId: other.writeId })] });
   });
 
+  test('are no conflict when both delete it', async () => {
+    const { first, send } = await withClient();
+    const deletes = [1, 2].map((minute) => edited(first, minute, { deletedAt: at(minute) }));
+
+    expect(await send('clients', ...deletes)).toEqual([SYNCED, SYNCED]);
+  });
+
   test('keep an edit that lost to a delete', async () => {
     const { first, send, stored } = await withClient();
     await send('clients', edited(first, 2, { deletedAt: at(2) }), edited(first, 1, { phone: '555' }));

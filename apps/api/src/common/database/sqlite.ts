@@ -16,6 +16,8 @@ class AtomicMigrationDialect extends SqliteDialect {
 
 function openFile(path: string): Sqlite.Database {
   const file = new Sqlite(path);
+  // A push touches pages all over an index, and fewer, larger ones commit faster. An old file keeps its size.
+  file.pragma('page_size = 16384');
   file.pragma('journal_mode = WAL');
   // A write that was answered must survive a power cut.
   file.pragma('synchronous = FULL');

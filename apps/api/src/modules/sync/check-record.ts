@@ -9,6 +9,7 @@ import {
   versionSchema,
 } from '@baker/domain';
 import { z } from 'zod';
+import { dropOptionalNulls, type Fields, firstFault, isFields } from './schema-walk';
 import { type Write, writeOf } from './write';
 
 // Half of what a request may have, so that a record can always be sent back inside a conflict.
@@ -22,43 +23,25 @@ const SCHEMAS = new Map<string, z.ZodType>(
   ]),
 );
 
-type Fields = Record<PropertyKey, unknown>;
-
-const isFields = (value: unknown): value is Fields =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
-
 function nestsDeeperThan(depth: number, value: unknown): boolean {
   if (typeof value !== 'object' || value === null) return false;
   return depth === 0 || Object.values(value).some((inner) => nestsDeeperThan(depth - 1, inner));
 }
 
-/** Removes the nulls that the schema rejects, and leaves those in fields that it does not know. */
-function dropRejectedNulls(record: Fields, issues: z.core.$ZodIssue[]): void {
-  for (const { path } of issues) {
-    const parent = path.slice(0, -1).reduce<unknown>((inner, key) => (inner as Fields)[key], record);
-    const key = path.at(-1) ?? '';
-    if (isFields(parent) && parent[key] === null) delete parent[key];
-  }
-}
-
 /** Names a field as "lines 2, unit price". */
-function placeOf(path: PropertyKey[]): string {
+function placeOf(path: (string | number)[]): string {
   const steps = path.map((step) =>
-    typeof step === 'number' ? ` ${step + 1}` : `, ${String(step).replace(/[A-Z]/g, ' $&').toLowerCase()}`,
+    typeof step === 'number' ? ` ${step + 1}` : `, ${step.replace(/[A-Z]/g, ' $&').toLowerCase()}`,
   );
   return steps.join('').slice(2);
 }
 
 function schemaFault(schema: z.ZodType, record: Fields): string | undefined {
   if (z.validate(schema, record)) return undefined;
-  // Zod's own messages are for programmers. Those that the schemas declare take precedence over these.
-  const issuesNow = (): z.core.$ZodIssue[] =>
-    schema.safeParse(record, {
-      error: ({ input }) => (input === undefined ? 'It is missing.' : 'It is not valid.'),
-    }).error?.issues ?? [];
-  dropRejectedNulls(record, issuesNow());
-  const [issue] = issuesNow();
-  return issue && `Check “${placeOf(issue.path)}”. ${issue.message}`;
+  dropOptionalNulls(schema, record);
+  if (z.validate(schema, record)) return undefined;
+  const { path, message } = firstFault(schema, record);
+  return path.length > 0 ? `Check “${placeOf(path)}”. ${message}` : message;
 }
 
 export function idOf(sent: unknown): string {

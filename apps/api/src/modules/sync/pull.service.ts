@@ -1,6 +1,5 @@
 import { type PullAnswer, SYNC_LIMITS } from '@baker/domain';
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
 import { Database } from '../../common/database/database';
 import type { Caller } from '../auth/sign-ins.service';
 import { lastStamp, wasIssued } from './stamps';
@@ -15,7 +14,7 @@ export class PullService {
   /** A `PullAnswer` as JSON, joined from the stored text of its records. */
   async pageAfter({ account, series }: Caller, since: number): Promise<string> {
     const restored = since > 0 && !(await wasIssued(this.database, account.id, since));
-    const until = (await this.endOfPage(account.id, since)) ?? since;
+    const until = await this.endOfPage(account.id, since, SYNC_LIMITS.records);
     const lists = until > since ? await this.listsBetween(account.id, since, until) : [];
     const rest: Omit<PullAnswer, 'records'> = {
       until,
@@ -29,17 +28,23 @@ export class PullService {
   }
 
   /** Reads only the index, so no body is loaded that does not fit. */
-  private async endOfPage(accountId: string, since: number): Promise<number | undefined> {
-    const { rows } = await sql<{ until: number | null }>`
-      select max(stamp) as until from (
-        select stamp, sum(bytes) over (order by stamp) as filled from (
-          select stamp, bytes from records
-          where account_id = ${accountId} and stamp > ${since}
-          order by stamp limit ${SYNC_LIMITS.records}
-        ) as candidates
-      ) as sized
-      where filled <= ${PAGE_BYTES}`.execute(this.database);
-    return rows[0]?.until ?? undefined;
+  private async endOfPage(accountId: string, since: number, most: number): Promise<number> {
+    const candidates = this.database
+      .selectFrom('records')
+      .select(['stamp', 'bytes'])
+      .where('account_id', '=', accountId)
+      .where('stamp', '>', since)
+      .orderBy('stamp')
+      .limit(most);
+    const { until, bytes } = await this.database
+      .selectFrom(candidates.as('page'))
+      .select(({ fn }) => [
+        fn.max<number | null>('stamp').as('until'),
+        fn.sum<number | null>('bytes').as('bytes'),
+      ])
+      .executeTakeFirstOrThrow();
+    if (bytes === null || bytes <= PAGE_BYTES) return until ?? since;
+    return this.endOfPage(accountId, since, Math.floor((most * PAGE_BYTES) / bytes));
   }
 
   private async listsBetween(accountId: string, since: number, until: number): Promise<string[]> {

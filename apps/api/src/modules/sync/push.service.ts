@@ -6,17 +6,37 @@ import { Failure } from '../../common/http/failures';
 import { type Caller, SignInsService } from '../auth/sign-ins.service';
 import { checkRecord, idOf, totalsFault } from './check-record';
 import { readStored, RecordBatch } from './record-batch';
+import { isFields } from './schema-walk';
 import { settleWrite } from './settle-write';
 import type { Write } from './write';
 
 // Until a business has come, totals are rounded to two decimals, as in most currencies.
 const ASSUMED_CURRENCY = 'USD';
+// Every result repeats its type, so a long one would make a huge answer.
+const MAX_TYPE_LENGTH = 100;
 
 const RESULTS = {
   synced: { outcome: 'synced' },
   won: { outcome: 'conflict', won: true },
   lost: { outcome: 'conflict', won: false },
 } as const satisfies Record<WriteOutcome, Partial<PushResult>>;
+
+function listsIn(body: unknown): [type: string, records: unknown[]][] {
+  const malformed = (): Failure =>
+    new Failure('invalid_request', '"records" must hold a list of records for each type.');
+  if (!isFields(body) || !isFields(body.records)) throw malformed();
+  const lists: [string, unknown[]][] = [];
+  let count = 0;
+  for (const type of Object.keys(body.records)) {
+    const records = body.records[type];
+    if (!Array.isArray(records) || type.length > MAX_TYPE_LENGTH) throw malformed();
+    count += records.length;
+    lists.push([type, records]);
+  }
+  if (count > SYNC_LIMITS.records)
+    throw new Failure('too_large', `Send at most ${SYNC_LIMITS.records} records at once.`);
+  return lists;
+}
 
 async function currencyOf(work: Work, accountId: string, writes: Write[]): Promise<string> {
   const business =
@@ -30,13 +50,9 @@ export class PushService {
   constructor(private readonly signIns: SignInsService) {}
 
   /** Stores the whole push in one transaction. Results are in the order sent. */
-  push(caller: Caller, recordsByType: Record<string, unknown[]>): Promise<PushAnswer> {
+  push(caller: Caller, body: unknown): Promise<PushAnswer> {
     const accountId = caller.account.id;
-    const lists = Object.entries(recordsByType);
-    if (lists.reduce((count, [, records]) => count + records.length, 0) > SYNC_LIMITS.records) {
-      throw new Failure('too_large', `Send at most ${SYNC_LIMITS.records} records at once.`);
-    }
-    const arrivals = lists.flatMap(([type, records]) =>
+    const arrivals = listsIn(body).flatMap(([type, records]) =>
       records.map((sent) => ({ type, id: idOf(sent), checked: checkRecord(type, sent, accountId) })),
     );
     const writes = arrivals.map(({ checked }) => checked).filter((checked) => typeof checked !== 'string');

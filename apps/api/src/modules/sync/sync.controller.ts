@@ -1,6 +1,6 @@
 import { pullAnswerSchema, type PushAnswer, pushAnswerSchema, SYNC_LIMITS } from '@baker/domain';
 import { Body, Controller, Get, Header, HttpCode, HttpStatus, Post, Query, UseGuards } from '@nestjs/common';
-import { ApiBearerAuth, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import { ApiBearerAuth, ApiBody, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
 import { MayFailWith } from '../../common/http/api-reference';
 import { BodyLimit } from '../../common/http/json-body';
@@ -10,7 +10,6 @@ import { PullService } from './pull.service';
 import { PushService } from './push.service';
 
 const NOT_A_STAMP = '"since" must be 0, or the "until" of an earlier answer.';
-const NOT_RECORDS = '"records" must hold a list of records for each type.';
 
 const pullQuerySchema = z.object({
   since: z
@@ -21,12 +20,8 @@ const pullQuerySchema = z.object({
     .pipe(z.int(NOT_A_STAMP)),
 });
 
-// Each record is checked by itself later, so that a bad one blocks no other.
-const pushSchema = z.object({
-  records: z.record(z.string().max(100), z.array(z.unknown(), NOT_RECORDS), NOT_RECORDS),
-});
-
-const pageSchema = pullAnswerSchema.extend({ records: pushSchema.shape.records });
+// Only for the reference. Each record is checked by itself, so that a bad one blocks no other.
+const recordsByType = z.record(z.string(), z.array(z.looseObject({})));
 
 @Controller('sync')
 @UseGuards(BearerGuard)
@@ -40,7 +35,7 @@ export class SyncController {
   @Get()
   @Header('Content-Type', 'application/json')
   @ApiOperation({ summary: 'Pull a page of the records that changed after a stamp' })
-  @ApiOkResponse({ standardSchema: pageSchema })
+  @ApiOkResponse({ standardSchema: pullAnswerSchema.extend({ records: recordsByType }) })
   @MayFailWith('invalid_request', 'invalid_token')
   pull(
     @Admitted() caller: Caller,
@@ -53,12 +48,13 @@ export class SyncController {
   @HttpCode(HttpStatus.OK)
   @BodyLimit(SYNC_LIMITS.pushBytes)
   @ApiOperation({ summary: 'Push changed records' })
+  @ApiBody({
+    schema: z.toJSONSchema(z.object({ records: recordsByType }), { target: 'openapi-3.0' }) as object,
+  })
   @ApiOkResponse({ standardSchema: pushAnswerSchema })
   @MayFailWith('invalid_request', 'invalid_token', 'too_large')
-  push(
-    @Admitted() caller: Caller,
-    @Body({ schema: pushSchema }) { records }: z.infer<typeof pushSchema>,
-  ): Promise<PushAnswer> {
-    return this.pushes.push(caller, records);
+  push(@Admitted() caller: Caller, @Body() body: unknown): Promise<PushAnswer> {
+    // Nest's pipe would walk every record, and drop an unknown field with a name such as "prototype".
+    return this.pushes.push(caller, body);
   }
 }

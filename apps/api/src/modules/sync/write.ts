@@ -25,8 +25,11 @@ export function retimed(write: Write, time: number): Write {
   return writeOf(write.type, { ...write.record, updatedAt: new Date(time).toISOString() });
 }
 
+/** Whether nothing is lost by keeping only one of them. Two deletes are alike, whenever each was made. */
 export function haveSameFields(write: Write, other: Write): boolean {
-  const fieldsOf = ({ record }: Write): object =>
-    Object.fromEntries(Object.entries(record).filter(([name]) => !VERSION_FIELDS.includes(name)));
+  const fieldsOf = ({ record }: Write): object => ({
+    ...Object.fromEntries(Object.entries(record).filter(([name]) => !VERSION_FIELDS.includes(name))),
+    deletedAt: record.deletedAt !== undefined,
+  });
   return isDeepStrictEqual(fieldsOf(write), fieldsOf(other));
 }
