@@ -73,7 +73,7 @@ test('acceptance check 3: four taps on Advance deliver an order, and Back return
   await baker.tap('Edit order');
   await baker.fill({ Title: 'Carrot cake' });
   await baker.tap('Save order');
-  await expect(baker.text('Carrot cake')).toBeVisible();
+  await expect(baker.figure('Title')).toContainText('Carrot cake');
   await seeStage(baker, 'In Progress');
 });
 

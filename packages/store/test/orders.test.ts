@@ -181,7 +181,7 @@ test('a draft from an order carries each item’s product, price and cost', asyn
   });
 });
 
-test('Home, the calendar and an order’s screen find their rows through narrow indexes', async () => {
+test('Home, the calendar, the work to do and an order’s screen find their rows through narrow indexes', async () => {
   const phone = await openKitchen();
   const id = await phone.add();
   const prepare = vi.spyOn(phone.sqlite, 'prepare');
@@ -189,6 +189,7 @@ test('Home, the calendar and an order’s screen find their rows through narrow 
   await phone.query('orderCounts', { from: TODAY, to: TODAY });
   await phone.query('order', id);
   await phone.titles({ clientId: CLIENT_ID });
+  await phone.titles({ limit: 1 });
   const statements = prepare.mock.calls.map(([text]) => String(text));
 
   const steps = statements.flatMap((text) =>

@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = themedStyles((palette) => ({
-  dock: { ...column, position: 'absolute', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  dock: { ...column, position: 'absolute', paddingHorizontal: space.sm, pointerEvents: 'box-none' },
   pill: {
     ...raised(palette),
     flexDirection: 'row',

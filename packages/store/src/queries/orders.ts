@@ -41,6 +41,7 @@ export interface OrderSearch {
 
 type OrderQuery = SelectQueryBuilder<Tables, 'records', object>;
 
+/** The + drops the column's affinity, which would keep SQLite from searching the index on `orderId`. */
 function ofItsDocuments<Value>(sum: RawBuilder<Value>, only = sql`true`): RawBuilder<Value> {
   return sql`(select ${sum} from documentFigures where id in ${documentIdsOf(sql`+records.id`)} and ${only})`;
 }
@@ -82,10 +83,17 @@ function matching({ db }: QueryContext, { clientId, stage, due, open, search }: 
 
 /** Work still to do comes first, soonest first. Then come the delivered and cancelled, latest first. */
 export async function orders(context: QueryContext, wanted: OrderSearch): Promise<OrderRow[]> {
-  const { due, limit } = wanted;
+  const { due, stage, limit } = wanted;
   const found = matching(context, wanted);
   if (due) return readRows(found.orderBy(DUE).limit(limit));
-  const toDo = await readRows(found.where(STAGE, 'in', OPEN_STAGES).orderBy(DUE).limit(limit));
+  if (stage) return readRows(found.orderBy(DUE, OPEN_STAGES.includes(stage) ? 'asc' : 'desc').limit(limit));
+  // The + has SQLite sort the few open orders, where it would otherwise walk through every old one to reach them.
+  const toDo = await readRows(
+    found
+      .where(STAGE, 'in', OPEN_STAGES)
+      .orderBy(sql`+${DUE}`)
+      .limit(limit),
+  );
   if (toDo.length === limit) return toDo;
   const finished = found.where(STAGE, 'not in', OPEN_STAGES).orderBy(DUE, 'desc');
   return [...toDo, ...(await readRows(finished.limit(limit - toDo.length)))];

@@ -10,9 +10,12 @@ import type { Tile } from './home-view';
 
 // A digit of Rubik is about this share of its size wide.
 const FIGURE_WIDTH = typeScale.figure.fontSize * 0.6;
+// With less room than its longest word needs, a label drops under its badge.
+const LABEL_WIDTH = 72;
 
 function FigureTile({ tile, minWidth }: { tile: Tile; minWidth: number }): ReactElement {
   const go = useGo();
+  const { fontScale } = useWindowDimensions();
   const open: Record<Tile['opens'], () => void> = {
     today: () => go.navigate('Tabs', { screen: 'Orders', params: { filter: 'today' } }),
     upcoming: () => go.navigate('Tabs', { screen: 'Orders', params: { filter: 'upcoming' } }),
@@ -25,11 +28,13 @@ function FigureTile({ tile, minWidth }: { tile: Tile; minWidth: number }): React
   return (
     <View style={[styles.tile, { minWidth }]}>
       <CardButton testID={`tile-${tile.opens}`} onPress={open[tile.opens]}>
-        <IconBadge name={tile.icon} tone={tile.needsAttention ? 'bad' : 'accent'} />
-        <Stack gap="none">
-          <Text type="tag" tone="second">
+        <Row gap="sm" style={styles.head}>
+          <IconBadge name={tile.icon} tone={tile.needsAttention ? 'bad' : 'accent'} />
+          <Text grow type="tag" tone="second" style={{ flexBasis: LABEL_WIDTH * fontScale }}>
             {tile.label}
           </Text>
+        </Row>
+        <Stack gap="none">
           <Text figures type="figure">
             {tile.value}
           </Text>
@@ -58,5 +63,6 @@ export function TileGrid({ shown }: { shown: Tile[] }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap', alignItems: 'stretch' },
+  head: { flexWrap: 'wrap' },
   tile: { flexGrow: 1, flexBasis: '40%' },
 });

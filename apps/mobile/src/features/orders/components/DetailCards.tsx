@@ -27,6 +27,7 @@ export function ItemsCard({ items }: { items: readonly OrderItem[] }): ReactElem
 export function ParticularsCard({ row: { order, clientName } }: { row: OrderRow }): ReactElement {
   const go = useGo();
   const texts = {
+    Title: order.title,
     'Delivery address': order.deliveryAddress,
     Description: order.description,
     Notes: order.notes,
