@@ -9,7 +9,8 @@ const ON_THE_PHONE = ['apps/mobile/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts']
 // Node and Chromium have all of these, so no test would notice that a phone does not.
 const message = 'Hermes on a phone lacks this.';
 const MISSING_ON_PHONES = [
-  ...['toSorted', 'formatToParts', 'groupBy', 'fromAsync'].map((property) => ({ property, message })),
+  ...['toSorted', 'formatToParts', 'fromAsync'].map((property) => ({ property, message })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message })),
   ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'].map((property) => ({
     object: 'Intl',
     property,
