@@ -80,7 +80,7 @@ tourOnEachPhone('a recipe is scaled into a copy, and a design is built on it', a
   await baker.fill({ 'Grams per US cup of Golden caster sugar': '200' });
   await look('recipe-gap');
   await baker.tap('Set Grams per US cup of Golden caster sugar');
-  await expect(baker.part('pill-figure')).toHaveText('Price$26.33Serving$2.19Profit$7.52');
+  await expect(baker.part('pill-figure')).toHaveText('$26.33$2.19 eachProfit $7.52');
   await expect(baker.part('pill-figure')).toBeInViewport({ ratio: 1 });
   await look('recipe-rows');
   await baker.tap('Save recipe');

@@ -1,22 +1,26 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/Text';
+import type { LineView } from '../pricing/cost-view';
 import { useCostView } from '../pricing/LivePricing';
 
-/** What one row, the base recipe or the labour costs, and its share of the whole cost. */
-export function LineCost({ id }: { id: string }): ReactElement {
-  const line = useCostView().lines.get(id);
+const Figures = memo(function Figures({ cost, share }: Partial<LineView>) {
   return (
     <Stack gap="none" style={styles.steady}>
       <Text figures type="label" align="right">
-        {line?.cost}
+        {cost}
       </Text>
       <Text figures type="caption" tone="muted" align="right">
-        {line?.share || '\u00a0'}
+        {share || '\u00a0'}
       </Text>
     </Stack>
   );
+});
+
+/** What one row or the base recipe costs, and its share of the whole cost. */
+export function LineCost({ id }: { id: string }): ReactElement {
+  return <Figures {...useCostView().lines.get(id)} />;
 }
 
 // Wide enough for its figures, so that their arrival does not wrap the name beside them.

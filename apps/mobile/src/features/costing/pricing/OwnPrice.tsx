@@ -1,5 +1,5 @@
 import { type Money, tidyPrices } from '@baker/domain';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { memo, type ReactElement, useCallback, useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Pair, Row, Stack } from '@/components/layout';
@@ -13,6 +13,9 @@ import { useCostView, usePriceView, useSources } from './LivePricing';
 
 const OWN_FIELDS = ['ownPrice', 'ownPerServing'] as const;
 type OwnField = (typeof OWN_FIELDS)[number];
+
+// Fields are the slowest part of the card to draw, and a margin does not change these.
+const OwnEntry = memo(MoneyEntry);
 
 function useSetOwnPrice(): (name: OwnField, typed: string) => void {
   const { setValue, getFieldState } = useFormContext<TypedCosting>();
@@ -93,13 +96,13 @@ export function OwnPrice(): ReactElement {
   // The field that is not in use shows what the other comes to.
   const placeholder = (amount: Money | undefined): string =>
     own && amount !== undefined ? format.typedMoney(amount) : 'Optional';
-  const whole = <MoneyEntry name="ownPrice" label="Own price" placeholder={placeholder(price?.charged)} />;
+  const whole = <OwnEntry name="ownPrice" label="Own price" placeholder={placeholder(price?.charged)} />;
   return (
     <Stack gap="xs">
       {hasServings || own === 'ownPerServing' ? (
         <Pair narrow>
           {whole}
-          <MoneyEntry
+          <OwnEntry
             name="ownPerServing"
             label="Or a serving"
             spoken="Own price a serving"

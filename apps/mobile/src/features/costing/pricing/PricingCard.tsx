@@ -1,6 +1,6 @@
 import type { Money } from '@baker/domain';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/Card';
 import { FigureBlock } from '@/components/Figures';
@@ -8,7 +8,7 @@ import { Row, Stack } from '@/components/layout';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { NumberEntry } from '@/forms/TextEntry';
-import { space, typeScale } from '@/theme';
+import { space, typeScale, type TypeStyle } from '@/theme';
 import { profitTone } from '../price-status';
 import { NO_FIGURE } from '../words';
 import { useCostView, usePriceView, useSources } from './LivePricing';
@@ -21,11 +21,25 @@ function useShownMoney(): (amount: Money | undefined) => string {
   return (amount) => (amount === undefined ? NO_FIGURE : format.money(amount));
 }
 
+// The screen's and the card's padding, and the price a serving.
+const BESIDE_PRICE = 194;
+const DIGIT_WIDTH = 0.6;
+
+/** A long price is set smaller, since a wrap would move the slider in the middle of a drag. */
+function useTypeToFit(price: string): TypeStyle {
+  const { width, fontScale } = useWindowDimensions();
+  const fits = (type: TypeStyle): boolean =>
+    price.length * typeScale[type].fontSize * fontScale * DIGIT_WIDTH <= width - BESIDE_PRICE;
+  return (['hero', 'page'] as const).find(fits) ?? 'figure';
+}
+
 function SellPrice(): ReactElement {
   const shown = useShownMoney();
   const { kind } = useSources();
   const { hasServings } = useCostView();
   const { price, status } = usePriceView();
+  const charged = shown(price?.charged);
+  const type = useTypeToFit(charged);
   return (
     <Stack gap="sm">
       <Row apart gap="sm" style={styles.head}>
@@ -36,9 +50,9 @@ function SellPrice(): ReactElement {
       </Row>
       <Row apart style={styles.onBaseline}>
         <FigureBlock
-          type="hero"
+          type={type}
           label={kind === 'recipe' ? 'Sell price a batch' : 'Sell price'}
-          value={shown(price?.charged)}
+          value={charged}
         />
         {hasServings && (
           <FigureBlock
@@ -107,7 +121,11 @@ export const PricingCard = memo(function PricingCard() {
 
 const styles = StyleSheet.create({
   head: { minHeight: typeScale.figure.lineHeight },
-  onBaseline: { alignItems: 'flex-end' },
+  onBaseline: {
+    alignItems: 'flex-end',
+    alignContent: 'flex-end',
+    minHeight: typeScale.caption.lineHeight + typeScale.hero.lineHeight,
+  },
   margin: { width: '46%' },
   besideMargin: { paddingTop: space.xl },
   twoLines: { minHeight: typeScale.body.lineHeight * 2 },
