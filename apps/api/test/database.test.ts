@@ -62,6 +62,22 @@ if (POSTGRES) {
     await administerPostgres(`alter database ${name} allow_connections true`);
     expect((await api.account(await api.refreshed(signIn))).status).toBe(200);
   });
+
+  test('a call that times out leaves no transaction open for the next to fall into', async () => {
+    const api = await openApp();
+    const impatient = await openApp({
+      ...api.storage,
+      DATABASE_URL: `${api.storage.DATABASE_URL}?query_timeout=1500`,
+    });
+    const mary = await api.signedUp();
+    await api.database.withAccountLock(mary.account.id, () =>
+      impatient.push(mary, { clients: [client()] }).expect(500),
+    );
+
+    await impatient.reset({ email: mary.account.email }).expect(202);
+    const committedCodes = () => api.database.selectFrom('reset_codes').select('account_id').execute();
+    await expect.poll(committedCodes, { timeout: 8000 }).toHaveLength(1);
+  });
 } else {
   test('SQLite writes ahead and syncs every commit to disk', async () => {
     const { database } = await openApp();

@@ -1,5 +1,8 @@
 import { verify } from '@node-rs/argon2';
+import { stat } from 'node:fs/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
+import { hashPassword } from '../src/modules/auth/passwords';
 import { newEmail } from './calls';
 import { openApp } from './open-app';
 
@@ -16,4 +19,14 @@ test('an unknown email costs the same hashing as a wrong password', async () => 
   const costs = vi.mocked(verify).mock.calls.map(([hash]) => hash.split('$').slice(1, 4));
   expect(costs).toHaveLength(2);
   expect(costs[1]).toEqual(costs[0]);
+});
+
+test('a crowd signing up does not hold up files or new database connections', async () => {
+  let hashed = 0;
+  const hashing = Array.from({ length: 60 }, () => hashPassword('lemon drizzle').then(() => hashed++));
+  await nextTurn();
+  await stat('.');
+
+  expect(hashed).toBeLessThan(30);
+  await Promise.all(hashing);
 });

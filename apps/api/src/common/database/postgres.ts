@@ -1,4 +1,4 @@
-import { type Dialect, PostgresDialect } from 'kysely';
+import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 // Both are below the 15 seconds after which the app gives up on a call.
@@ -17,6 +17,18 @@ class PromptClient extends pg.Client {
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+/** After a timeout, a connection may still be inside its transaction, so it is closed rather than reused. */
+async function borrow(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  let inDoubt = false;
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client.query(text, values).catch((error: unknown) => {
+      inDoubt ||= !(error instanceof pg.DatabaseError);
+      throw error;
+    });
+  return { query: query as PostgresPoolClient['query'], release: () => client.release(inDoubt) };
+}
+
 export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     connectionString,
@@ -28,5 +40,5 @@ export function postgresDialect(connectionString: string): Dialect {
   // A lost connection fails its own query and is replaced. Unheard, its event would also end the process.
   const outlive = (): void => undefined;
   pool.on('error', outlive).on('connect', (client) => client.on('error', outlive));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool: { connect: () => borrow(pool), end: () => pool.end() } });
 }

@@ -9,7 +9,7 @@ import {
   versionSchema,
 } from '@baker/domain';
 import { z } from 'zod';
-import { dropOptionalNulls, type Fields, firstFault, isFields } from './schema-walk';
+import { type Fault, faultAfterDroppingNulls, isFields } from './schema-walk';
 import { type Write, writeOf } from './write';
 
 // Half of what a request may have, so that a record can always be sent back inside a conflict.
@@ -28,20 +28,12 @@ function nestsDeeperThan(depth: number, value: unknown): boolean {
   return depth === 0 || Object.values(value).some((inner) => nestsDeeperThan(depth - 1, inner));
 }
 
-/** Names a field as "lines 2, unit price". */
-function placeOf(path: (string | number)[]): string {
+/** Names the field as “lines 2, unit price”. */
+function describe({ path, message }: Fault): string {
   const steps = path.map((step) =>
     typeof step === 'number' ? ` ${step + 1}` : `, ${step.replace(/[A-Z]/g, ' $&').toLowerCase()}`,
   );
-  return steps.join('').slice(2);
-}
-
-function schemaFault(schema: z.ZodType, record: Fields): string | undefined {
-  if (z.validate(schema, record)) return undefined;
-  dropOptionalNulls(schema, record);
-  if (z.validate(schema, record)) return undefined;
-  const { path, message } = firstFault(schema, record);
-  return path.length > 0 ? `Check “${placeOf(path)}”. ${message}` : message;
+  return steps.length > 0 ? `Check “${steps.join('').slice(2)}”. ${message}` : message;
 }
 
 export function idOf(sent: unknown): string {
@@ -58,8 +50,8 @@ export function checkRecord(type: string, sent: unknown, accountId: string): Wri
 
   sent.syncState = 'synced';
   sent.baseWriteId ??= null;
-  const fault = schemaFault(schema, sent);
-  if (fault !== undefined) return fault;
+  const fault = faultAfterDroppingNulls(schema, sent);
+  if (fault) return describe(fault);
 
   const write = writeOf(type as RecordType, sent as SentRecord);
   if (write.bytes > SYNC_LIMITS.recordBytes + (isConflict ? CONFLICT_WRAPPING_BYTES : 0)) {

@@ -3,6 +3,11 @@ import { z } from 'zod';
 type Schema = z.core.$ZodType;
 export type Fields = Record<string, unknown>;
 
+export interface Fault {
+  path: (string | number)[];
+  message: string;
+}
+
 export const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
@@ -22,23 +27,22 @@ function* partsOf(schema: Schema, value: unknown): Generator<[key: string | numb
   }
 }
 
-/** Removes the optional fields that are null. A null in a field that the schema does not know stays. */
-export function dropOptionalNulls(schema: Schema, value: unknown): void {
+/**
+ * A value's first fault, once its optional fields that are null have been removed. Nulls in unknown fields stay.
+ * Zod itself would list every fault, which takes seconds for a million bad rows.
+ */
+export function faultAfterDroppingNulls(schema: Schema, value: unknown): Fault | undefined {
+  if (z.validate(schema, value)) return undefined;
   for (const [key, partSchema, part] of partsOf(schema, value)) {
-    if (part === null && partSchema instanceof z.ZodOptional) delete (value as Fields)[key];
-    else if (typeof part === 'object') dropOptionalNulls(partSchema, part);
-  }
-}
-
-/** The first fault of an invalid value. Zod would list them all, which takes seconds for a million bad rows. */
-export function firstFault(schema: Schema, value: unknown): { path: (string | number)[]; message: string } {
-  for (const [key, partSchema, part] of partsOf(schema, value)) {
-    if (z.validate(partSchema, part)) continue;
-    const { path, message } = firstFault(partSchema, part);
-    return { path: [key, ...path], message };
+    if (part === null && partSchema instanceof z.ZodOptional) {
+      delete (value as Fields)[key];
+      continue;
+    }
+    const fault = faultAfterDroppingNulls(partSchema, part);
+    if (fault) return { ...fault, path: [key, ...fault.path] };
   }
   // Zod's own messages are for programmers. Those that a schema declares take precedence over these.
   const plain = value === undefined || value === null ? 'It is missing.' : 'It is not valid.';
-  const { error } = z.safeParse(schema, value, { error: () => plain });
-  return { path: [], message: error?.issues[0]?.message ?? plain };
+  const issue = z.safeParse(schema, value, { error: () => plain }).error?.issues[0];
+  return issue && { path: [], message: issue.message };
 }
