@@ -45,7 +45,7 @@ export interface StoreSettings {
   file: SqliteFile;
   accountId: string;
   /** This phone's number series, from its sign-in. A takeover changes it. */
-  series: string | (() => string);
+  series: () => string;
   clock: () => Date;
   newId: () => string;
 }
@@ -77,7 +77,7 @@ export async function openStore({ file, accountId, series, clock, newId }: Store
       return work({
         db,
         accountId,
-        series: typeof series === 'string' ? series : series(),
+        series: series(),
         moment,
         serverNow,
         clockOffsetMs,

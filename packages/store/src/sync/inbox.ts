@@ -61,21 +61,17 @@ export async function applyPage(context: CommandContext, since: number, page: Pu
   const pulled = Object.entries(page.records).flatMap(([type, list]) =>
     list.map((sent) => arrivalOf(type, sent)),
   );
-  if (pulled.length > 0) {
-    const taken = await withoutLocal(context, pulled, since);
-    const rows = taken.map(({ row }) => row);
-    await withFreshCaches(
-      context,
-      taken.map(({ typed }) => typed),
-      async () => {
-        await tellOpenForms(context, rows);
-        await putRows(db, 'records', rows);
-      },
-    );
-    const versions = withLosers(pulled.map(({ typed }) => typed));
-    await raiseNumberMarks(context, versions);
-    await queuePhotos(context, versions, 'download');
-  }
+  const taken = await withoutLocal(context, pulled, since);
+  const rows = taken.map(({ row }) => row);
+  await tellOpenForms(context, rows);
+  await withFreshCaches(
+    context,
+    taken.map(({ typed }) => typed),
+    () => putRows(db, 'records', rows),
+  );
+  const versions = withLosers(pulled.map(({ typed }) => typed));
+  await raiseNumberMarks(context, versions);
+  await queuePhotos(context, versions, 'download');
   await db.updateTable('syncCursor').set({ since: page.until }).execute();
 }
 

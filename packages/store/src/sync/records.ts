@@ -35,25 +35,25 @@ async function pullAll(
   );
   let page = await api.pull(since);
   store.noteServerTime(page.serverTime);
-  if (page.restored) return page;
 
-  const progress = { pulled: 0, total: page.total };
-  for (;;) {
-    const arrived = page;
+  const { total } = page;
+  let pulled = 0;
+  const keep = async (arrived: PullAnswer): Promise<void> => {
     const count = Object.values(arrived.records).reduce((sum, list) => sum + list.length, 0);
-    // The next page travels while this one is stored. Both are awaited, so that neither outlives the sync.
-    const [next, stored] = await Promise.allSettled([
-      arrived.hasMore ? api.pull(arrived.until) : undefined,
-      count > 0 && store.transact((context) => applyPage(context, since, arrived)),
-    ]);
-    if (stored.status === 'rejected') throw stored.reason;
-    progress.pulled += count;
-    if (count > 0) onPage({ ...progress });
-    if (next.status === 'rejected') throw next.reason;
-    if (!next.value || next.value.restored) return next.value ?? arrived;
+    if (count === 0) return;
+    await store.transact((context) => applyPage(context, since, arrived));
     since = arrived.until;
-    page = next.value;
+    pulled += count;
+    onPage({ pulled, total });
+  };
+  while (page.hasMore && !page.restored) {
+    // The next page travels while this one is stored. Both settle first, so that neither outlives the sync.
+    const steps: [Promise<PullAnswer>, Promise<void>] = [api.pull(page.until), keep(page)];
+    await Promise.allSettled(steps);
+    [page] = await Promise.all(steps);
   }
+  if (!page.restored) await keep(page);
+  return page;
 }
 
 /** Pushes all that waits, then pulls all that is new. Run one at a time. */
