@@ -26,7 +26,8 @@ async function borrow(pool: pg.Pool): Promise<PostgresPoolClient> {
       inDoubt ||= !(error instanceof pg.DatabaseError);
       throw error;
     });
-  return { query: query as PostgresPoolClient['query'], release: () => client.release(inDoubt) };
+  // The type also asks for cursors, which nothing here uses.
+  return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release(inDoubt) };
 }
 
 export function postgresDialect(connectionString: string): Dialect {
