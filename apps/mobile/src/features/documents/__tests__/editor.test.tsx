@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { dayOf, documentTotals, instantAt, plusDays } from '@baker/domain';
+import { takingsCsv } from '@baker/paperwork';
+import { screen } from '@testing-library/react-native';
+import { formatterFor } from '@/data/business';
+import { addInvoice, eventually, launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
+
+jest.mock('@baker/domain', () => {
+  const domain = jest.requireActual('@baker/domain');
+  return { ...domain, documentTotals: jest.fn(domain.documentTotals) };
+});
+
+const today = dayOf(new Date());
+
+async function addOrder(books, dueDay) {
+  const [id, clientId] = [randomUUID(), randomUUID()];
+  await books.run('saveClient', { id: clientId, name: 'Amelia' });
+  const items = [{ id: randomUUID(), label: 'Tier', quantity: '3', unitPrice: '40.00', unitCost: '23.17' }];
+  const order = { id, clientId, title: 'Wedding', fulfilment: 'pickup', price: '110.00', items };
+  await books.run('saveOrder', { ...order, dueAt: instantAt({ day: dueDay, time: '12:00' }) });
+  return id;
+}
+
+async function onlyInvoice(books) {
+  const [{ id }] = await books.query('documents', { kind: 'invoice', limit: 2 });
+  return (await books.query('document', id)).statement.document;
+}
+
+async function openOrder() {
+  await launch();
+  await tap('Orders', 'tab');
+  await tap(/Wedding/);
+}
+
+test('a keystroke works the totals out once', async () => {
+  await openBooks();
+  await launch();
+  await tap(/Invoice a client/);
+  await type('Deposit', '50');
+  await type('Unit price of item 1', '1');
+  await seeFigure('Deposit asked', '£0.50');
+  documentTotals.mockClear();
+  await type('Unit price of item 1', '12');
+  await seeFigure('Deposit asked', '£6.00');
+  expect(documentTotals).toHaveBeenCalledTimes(1);
+});
+
+test('an invoice starts from its order, is offered the order’s day, and exports no cost', async () => {
+  const books = await openBooks();
+  const dueDay = plusDays(today, 60);
+  const orderId = await addOrder(books, dueDay);
+  await openOrder();
+  await tap('Create invoice');
+  await seeFigure('Total', '£110.00');
+  await seeFigure('Profit', '£40.49');
+  await tap(/^Make it due/);
+  await eventually(() => expect(screen.queryByText(/^Make it due/)).toBeNull());
+  await tap('Save invoice');
+  await see(/^The order, for/);
+  const invoice = await onlyInvoice(books);
+  expect(invoice).toMatchObject({ orderId, dueDate: dueDay, lines: [{ unitCost: '23.17' }] });
+
+  const action = { do: 'pay', id: randomUUID(), amount: 110_00, paidOn: today, method: 'cash' };
+  await books.run('changeLedger', { documentId: invoice.id, action });
+  const range = { from: today, to: today };
+  const { text } = takingsCsv(await books.query('takings', range), range, formatterFor('GBP'));
+  expect(text.match(/\d+\.\d+/g).filter((amount) => amount !== '0.00')).toEqual(['110.00']);
+});
+
+test('an invoice converted from an order’s quote is offered the order’s day too, and keeps its order', async () => {
+  const books = await openBooks();
+  const dueDay = plusDays(today, 60);
+  const orderId = await addOrder(books, dueDay);
+  await openOrder();
+  await tap('Create quote');
+  await seeFigure('Total', '£110.00');
+  expect(screen.queryByText(/^Make it due/)).toBeNull();
+  for (const name of ['Save quote', 'Mark accepted', 'Convert to invoice']) await tap(name);
+  await see('The quote that this came from');
+  for (const name of ['More actions', /Edit/, /^Make it due/, 'Save invoice']) await tap(name);
+  await eventually(async () => expect(await onlyInvoice(books)).toMatchObject({ orderId, dueDate: dueDay }));
+});
+
+test('an invoice stored with a deposit date after its due date can still be saved', async () => {
+  const books = await openBooks();
+  await addInvoice(books, '100.00');
+  const deposit = { type: 'pct', value: '30', dueDate: plusDays(today, 90) };
+  await books.run('saveDocument', { draft: { ...(await onlyInvoice(books)), deposit } });
+  await launch();
+  await tap('Invoices', 'tab');
+  for (const name of [/INV-0001/, 'More actions', /Edit/, 'Save invoice']) await tap(name);
+  await eventually(async () => expect((await onlyInvoice(books)).deposit.dueDate).toBe(today));
+});
