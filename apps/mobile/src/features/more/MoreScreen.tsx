@@ -14,7 +14,7 @@ export function MoreScreen(): ReactElement {
         <LinkRow
           icon="people-outline"
           label="Clients"
-          detail="Contact details, and what each one owes"
+          detail="Their details, and what they owe"
           onPress={() => go.navigate('Clients')}
         />
         <LinkRow

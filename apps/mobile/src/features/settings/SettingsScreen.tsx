@@ -16,7 +16,7 @@ export function SettingsScreen(): ReactElement {
         <LinkRow
           icon="storefront-outline"
           label="Business settings"
-          detail="Logo, margin, tax, numbers and how to pay"
+          detail="Logo, margin, tax and how to pay"
           onPress={() => go.navigate('Business')}
         />
       </Card>

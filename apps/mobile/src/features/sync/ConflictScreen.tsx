@@ -81,12 +81,6 @@ function Versions({ id, detail }: { id: string; detail: ConflictDetail }): React
     <Screen
       title={TITLE}
       subtitle={recordTitle(detail.type, (detail.standing ?? detail.losing).record, format)}
-      actions={
-        <>
-          <Button grow label="Keep this one" onPress={() => choose('dismissConflict')} />
-          <Button grow kind="secondary" label="Restore the other" onPress={() => choose('restoreConflict')} />
-        </>
-      }
     >
       <Text tone="second">Two phones changed this before they had synced. The later change is in use.</Text>
       <Card edge="warning" testID="differences">
@@ -108,6 +102,15 @@ function Versions({ id, detail }: { id: string; detail: ConflictDetail }): React
           </DetailRow>
         ))}
         {different.length === 0 && <Text tone="second">Nothing that is shown here differs.</Text>}
+        <Row top>
+          <Button grow label="Keep this version" onPress={() => choose('dismissConflict')} />
+          <Button
+            grow
+            kind="secondary"
+            label="Restore this version"
+            onPress={() => choose('restoreConflict')}
+          />
+        </Row>
       </Card>
       {same.length > 0 && (
         <Card title="The same in both">

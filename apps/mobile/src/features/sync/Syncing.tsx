@@ -27,11 +27,9 @@ function photosWhileSignedIn(session: SignedIn): PhotoFolder {
 function syncerFor(store: Store, session: SignedIn, client: QueryClient): Syncer {
   let hasChanges = false;
   let rereadAt = -Infinity;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const onStatus = (status: SyncStatus): void => {
-    const isStarting = !useSyncStatus.getState().syncing;
-    useSyncStatus.setState(status, true);
-    if (isStarting || (status.progress && performance.now() - rereadAt < LONG_PULL_REREAD_MS)) return;
+  const reread = (): void => {
     if (hasChanges) {
       hasChanges = false;
       rereadAt = performance.now();
@@ -39,6 +37,15 @@ function syncerFor(store: Store, session: SignedIn, client: QueryClient): Syncer
     } else {
       for (const name of SYNC_READS) void client.invalidateQueries({ queryKey: [name] });
     }
+  };
+  const onStatus = (status: SyncStatus): void => {
+    const isStarting = !useSyncStatus.getState().syncing;
+    useSyncStatus.setState(status, true);
+    if (isStarting) return;
+    clearTimeout(timer);
+    const waitMs = status.progress ? rereadAt + LONG_PULL_REREAD_MS - performance.now() : 0;
+    if (waitMs > 0) timer = setTimeout(reread, waitMs);
+    else reread();
   };
   const onChange = (): void => void (hasChanges = true);
   return createSyncer({ store, api: session.api, photos: photosWhileSignedIn(session), onStatus, onChange });

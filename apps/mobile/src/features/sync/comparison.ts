@@ -1,6 +1,6 @@
 import type { Formatter } from '@baker/domain';
 import type { ConflictDetail, ConflictVersion } from '@baker/store';
-import { type Detail, recordDetails } from './record-details';
+import { DELETED_KEY, type Detail, recordDetails } from './record-details';
 
 export interface ComparedDetail {
   key: string;
@@ -31,8 +31,7 @@ export function compareVersions(
   const all = [...rows.values()];
   const differs = (row: ComparedDetail): boolean =>
     row.standing?.text !== row.losing?.text || row.standing?.photoKey !== row.losing?.photoKey;
-  return {
-    different: all.filter(differs),
-    same: all.filter((row) => !differs(row) && row.standing !== undefined),
-  };
+  const isWorthSaying = (row: ComparedDetail): boolean =>
+    row.standing !== undefined && row.key !== DELETED_KEY;
+  return { different: all.filter(differs), same: all.filter((row) => !differs(row) && isWorthSaying(row)) };
 }

@@ -25,7 +25,20 @@ export interface Detail {
   photoKey?: string;
 }
 
-/** Each answers undefined for a field that was left blank. */
+export const DELETED_KEY = 'deleted';
+
+/** Answers undefined for a field that was left blank. */
+type Writer = (stored: string | undefined) => string | undefined;
+
+interface Wording extends Record<
+  'money' | 'price' | 'number' | 'percent' | 'day' | 'moment' | 'name',
+  Writer
+> {
+  format: Formatter;
+  amount: (quantity: string | undefined, unit: Measure | undefined) => string | undefined;
+  share: (type: ShareType, value: string) => string;
+}
+
 function wording(format: Formatter, names: Record<string, string>): Wording {
   const given =
     <Value>(write: (value: Value) => string) =>
@@ -44,17 +57,6 @@ function wording(format: Formatter, names: Record<string, string>): Wording {
       quantity && [format.number(quantity), unit && measureName(unit)].filter(Boolean).join(' '),
     share: (type, value) => (type === 'pct' ? `${format.number(value)}%` : format.finePrice(value)),
   };
-}
-
-type Writer = (stored: string | undefined) => string | undefined;
-
-interface Wording extends Record<
-  'money' | 'price' | 'number' | 'percent' | 'day' | 'moment' | 'name',
-  Writer
-> {
-  format: Formatter;
-  amount: (quantity: string | undefined, unit: Measure | undefined) => string | undefined;
-  share: (type: ShareType, value: string) => string;
 }
 
 function fields(texts: Record<string, string | undefined>): Detail[] {
@@ -116,6 +118,7 @@ const DETAILS: { [Type in RecordType]: (record: RecordOf<Type>, say: Wording) =>
     const total = trial(document, () => documentTotals(document, say.format.currency).total).result;
     return [
       ...fields({
+        Kind: capitalised(document.kind),
         Number: document.number,
         Client: say.name(document.clientId),
         // Whether it is paid comes from its payments, which are records of their own.
@@ -204,6 +207,7 @@ const DETAILS: { [Type in RecordType]: (record: RecordOf<Type>, say: Wording) =>
   shoppingLines: (line, say) =>
     fields({
       Item: line.label,
+      'Adds to the stock of': say.name(line.stockItemId),
       Quantity: say.amount(line.quantity, line.unit),
       'Checked off': line.checked ? 'Yes' : 'No',
     }),
@@ -219,7 +223,7 @@ export function recordDetails(
 ): Detail[] {
   const gone = { payments: 'Removed', clients: 'Deleted or archived' }[type as string] ?? 'Deleted';
   return [
-    { label: gone, text: record.deletedAt === undefined ? 'No' : 'Yes' },
+    { label: gone, key: DELETED_KEY, text: record.deletedAt === undefined ? 'No' : 'Yes' },
     ...(DETAILS[type]?.(record as never, wording(format, names)) ?? []),
   ];
 }

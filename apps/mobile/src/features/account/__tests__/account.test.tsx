@@ -1,10 +1,12 @@
 import { databaseFileName } from '@baker/store';
 import NetInfo from '@react-native-community/netinfo';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { readDeviceId } from '@/platform/device-id';
+import { photoFolder } from '@/platform/photo-folder';
 import {
   ACCOUNT,
   addInvoice,
+  eventually,
   launch,
   openBooks,
   see,
@@ -13,8 +15,9 @@ import {
   tap,
   type,
 } from '../../../../test/phone';
+import { disk } from '../../../../test/stand-ins/file-system';
 import { keychain } from '../../../../test/stand-ins/secure-store';
-import { fileNamed } from '../../../../test/stand-ins/sqlite';
+import { fileNamed, files } from '../../../../test/stand-ins/sqlite';
 
 test('signing up keeps the tokens in the keychain, and setup guesses the currency', async () => {
   serve({ 'POST /auth/signup': () => [201, SIGN_IN] });
@@ -62,4 +65,59 @@ test('a sign-in that outlived a reinstall in the keychain is dropped, so its num
   await launch({ signedIn: false });
   await see('I have an account');
   expect(keychain.has('sign-in')).toBe(false);
+});
+
+test('a server that never answers gets a spinner for 15 seconds, and then a way to try again', async () => {
+  await launch({ signedIn: false });
+  await type('Email', ACCOUNT.email);
+  await type('Password', 'sourdough starter');
+  global.fetch = (_url, { signal }) => new Promise((_answer, fail) => signal.addEventListener('abort', fail));
+  jest.useFakeTimers();
+  try {
+    await tap('Sign in');
+    await act(() => jest.advanceTimersByTimeAsync(14_000));
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy();
+    await act(() => jest.advanceTimersByTimeAsync(1100));
+    expect(screen.getByText('The server took too long to answer.')).toBeOnTheScreen();
+  } finally {
+    jest.useRealTimers();
+  }
+  serve({ 'POST /auth/login': () => [200, SIGN_IN] });
+  await tap('Try again');
+  await see('Your work has not arrived yet');
+});
+
+describe('deleting the account', () => {
+  const traces = () =>
+    [...keychain.keys(), ...files.keys(), ...disk.keys()].filter((name) => !/device-id/.test(name));
+
+  beforeEach(async () => {
+    await openBooks();
+    await photoFolder(ACCOUNT.id).write('cake', new Uint8Array(1));
+  });
+
+  test('wipes the database, the photos and the tokens, but only once the server has agreed', async () => {
+    await launch();
+    await tap('More', 'tab');
+    await tap(/^Settings/);
+    await tap(/^Delete account/);
+    await type('Password', 'sourdough starter');
+    await tap('Delete my account');
+    await tap('Delete for good');
+    await see(/^The server cannot be reached. Check your connection.$/);
+    expect(traces()).toHaveLength(4);
+
+    serve({ 'DELETE /account': () => [200, {}] });
+    await tap('Try again');
+    await tap('Delete for good');
+    await see('Your account has been deleted');
+    expect(traces()).toEqual([]);
+  });
+
+  test('is finished at the next launch, if the app was closed half way', async () => {
+    keychain.set('wiping', ACCOUNT.id);
+    await launch();
+    await see('I have an account');
+    await eventually(() => expect(traces()).toEqual([]));
+  });
 });
