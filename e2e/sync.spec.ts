@@ -181,6 +181,29 @@ test('a payment corrected elsewhere while its sheet is open keeps both correctio
   await expectVersions(baker, 'Amount', '$45.00', '$50.00');
 });
 
+test('a conflict on the business is flagged on its form, which does not outlive a restore', async ({ baker, other }) => {
+  await baker.start();
+  await join(other, baker);
+  await setOffline(true, baker, other);
+  for (const [phone, margin] of [
+    [baker, '60'],
+    [other, '70'],
+  ] as const) {
+    await phone.more('Business settings');
+    await phone.fill({ 'Usual margin': margin });
+    await phone.tap('Save');
+    await expect(phone.button('Sync now')).toBeVisible();
+  }
+  await sync(baker, other);
+  await other.tap(/^Business settings/);
+  await other.tap('Compare the versions');
+  await expectVersions(other, 'Usual margin', '70%', '60%');
+  await other.tap('Restore this version');
+  await answer(other, 'Restore it');
+  await other.tap(/^Business settings/);
+  await expect(other.field('Usual margin')).toHaveValue('60');
+});
+
 test('a new phone takes over the plain numbers, and a number that the old one repeats offline is flagged', async ({
   baker,
   other,
