@@ -181,7 +181,10 @@ test('a payment corrected elsewhere while its sheet is open keeps both correctio
   await expectVersions(baker, 'Amount', '$45.00', '$50.00');
 });
 
-test('a conflict on the business is flagged on its form, which does not outlive a restore', async ({ baker, other }) => {
+test('a conflict on the business is flagged on its form, which does not outlive a restore', async ({
+  baker,
+  other,
+}) => {
   await baker.start();
   await join(other, baker);
   await setOffline(true, baker, other);
