@@ -16,7 +16,7 @@ test('a baker prices a recipe, takes a part payment, and finds it all offline', 
   await baker.tap('Add your first item');
   await baker.fill({ Name: 'Flour', 'Pack size': '1000', 'Pack price': '2.00' });
   await baker.tap('Save item');
-  await expect(baker.part('stock-card')).toContainText('Pack of 1000 g$2.00');
+  await expect(baker.part('stock-card')).toContainText('Pack of 1000 g · $2.00');
 
   await baker.choose('Recipes');
   await baker.tap('New recipe');

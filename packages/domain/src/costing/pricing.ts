@@ -40,7 +40,7 @@ function withMargin(cost: Exact, marginPct: string): Exact {
 }
 
 /** The margin is added to cost: 50% on 40.00 sells at 60.00. Each figure is rounded once, from exact values. */
-export function priceOf(exactCost: Exact, { marginPct, ownPrice }: PriceChoice, currency: string): Price {
+function priceOf(exactCost: Exact, { marginPct, ownPrice }: PriceChoice, currency: string): Price {
   const cost = roundMoney(exactCost, currency);
   const sellPrice = roundMoney(withMargin(exactCost, marginPct), currency);
   const charged = ownPrice === undefined ? sellPrice : roundMoney(exact(ownPrice), currency);

@@ -2,17 +2,13 @@ import type { Recipe } from '@baker/domain';
 import type { QueryContext } from '../context';
 import { type PricedRecipe, priceRecipes } from '../costing/price-book';
 import { pricedList, type PriceSearch } from '../costing/priced-list';
-import { byName, readRecord, readRecords } from '../records/read';
+import { byName, readRecord } from '../records/read';
 
 export type { PricedRecipe };
 export type { PriceFilter } from '../costing/priced-list';
 
 export function recipes(context: QueryContext, wanted: PriceSearch = {}): Promise<PricedRecipe[]> {
   return pricedList(context, 'recipes', wanted, priceRecipes);
-}
-
-export async function pricedRecipe(context: QueryContext, id: string): Promise<PricedRecipe | null> {
-  return (await priceRecipes(context, await readRecords(context, 'recipes', [id])))[0] ?? null;
 }
 
 export function recipeNames(context: QueryContext): Promise<{ id: string; name: string }[]> {
