@@ -16,5 +16,6 @@ test('two phones that mark the same line bought while offline add it once', asyn
   for (const phone of [first, second]) {
     expect(await phone.query('stockLevels')).toMatchObject([{ onHand: '1200' }]);
     expect(await phone.query('shoppingList')).toEqual([]);
+    expect((await phone.query('syncProblems')).conflicts).toEqual([]);
   }
 });
