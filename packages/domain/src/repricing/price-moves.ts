@@ -22,6 +22,8 @@ export interface PriceMove extends ProductName {
 }
 
 const SEVERITY: Record<Shortfall, number> = { belowMargin: 1, belowCost: 2 };
+const LOST_ITS_PRICE = 5;
+const NEVER_PRICED = -1;
 
 function severityOf(price: Price | undefined): number {
   const shortfall = price && shortfallOf(price);
@@ -46,7 +48,10 @@ function moveOf(product: Product, before: Price | undefined, after: Price | unde
 
 /** Those that need the baker come first. The rest keep their order. */
 function mostPressingFirst(moves: readonly PriceMove[]): PriceMove[] {
-  const weight = ({ fell, after }: PriceMove): number => (fell ? 4 : 0) + (after ? severityOf(after) : 3);
+  const weight = ({ fell, before, after }: PriceMove): number => {
+    if (after) return severityOf(after) + (fell ? SEVERITY.belowCost : 0);
+    return before ? LOST_ITS_PRICE : NEVER_PRICED;
+  };
   return [...moves].sort((a, b) => weight(b) - weight(a));
 }
 

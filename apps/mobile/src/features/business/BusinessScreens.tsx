@@ -2,6 +2,7 @@ import type { BusinessDraft } from '@baker/store';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { both } from '@/components/Loaded';
 import { ScreenOf } from '@/components/Screen';
 import { useBusiness } from '@/data/business';
 import { useEditing, useRead, useRun } from '@/data/store';
@@ -45,27 +46,38 @@ export function SetupScreen({ tools }: { tools: ReactElement }): ReactElement {
   );
 }
 
-export function BusinessScreen(): ReactElement {
+function BusinessEditor({
+  business,
+  hasDocuments,
+}: {
+  business: BusinessDraft;
+  hasDocuments: boolean;
+}): ReactElement {
   const run = useRun();
-  const business = useBusiness();
-  useEditing(business.id);
   const announce = usePriceNews();
   const form = useBusinessForm(business);
   const saving = useSubmit(form);
   const leave = useLeaveGuard(form.formState.isDirty);
   const save = async (draft: BusinessDraft): Promise<void> => {
-    const outcome = await run('saveBusiness', draft);
-    if (outcome.moves.length > 0 || outcome.offer)
-      announce({ ...outcome, cause: rateChangeText(business, draft) });
+    announce({ ...(await run('saveBusiness', draft)), cause: rateChangeText(business, draft) });
     leave();
   };
   return (
-    <ScreenOf title="Business settings" query={useRead('hasDocuments')}>
-      {(hasDocuments) => (
-        <FormScreen title="Business settings" form={form} saving={saving} onSave={save}>
-          <BusinessFields currencyLocked={hasDocuments} />
-        </FormScreen>
-      )}
+    <FormScreen title="Business settings" form={form} saving={saving} onSave={save}>
+      <BusinessFields currencyLocked={hasDocuments} />
+    </FormScreen>
+  );
+}
+
+export function BusinessScreen(): ReactElement {
+  useEditing(useBusiness().id);
+  // Read afresh: just after a save, the copy that the app holds can still be the one from before it.
+  const query = both(useRead('business'), useRead('hasDocuments'));
+  return (
+    <ScreenOf title="Business settings" query={query}>
+      {([business, hasDocuments]) =>
+        business && <BusinessEditor business={business} hasDocuments={hasDocuments} />
+      }
     </ScreenOf>
   );
 }

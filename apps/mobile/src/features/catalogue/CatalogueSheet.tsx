@@ -61,4 +61,4 @@ export function openCatalogue(onPick: (pick: CataloguePick) => void): void {
   openSheet(<CatalogueSheet onPick={onPick} />);
 }
 
-const styles = StyleSheet.create({ finder: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({ finder: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

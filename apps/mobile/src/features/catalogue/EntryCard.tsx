@@ -1,7 +1,6 @@
 import type { CatalogueEntry, CataloguePick, Formatter, Offer, SellableEntry } from '@baker/domain';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
-import { FigureBlock } from '@/components/Figures';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/layout';
 import { StatusPill } from '@/components/StatusPill';
@@ -32,16 +31,23 @@ function Offers({ entry, onPick }: Props<SellableEntry>): ReactElement {
   const format = useFormat();
   const note = servingNote(entry, format);
   const button = (label: string, spoken: string, { price, pick }: Offer): ReactElement => (
-    <Tappable
-      aria-label={`Add ${spoken}, ${format.money(price)}`}
-      onPress={() => onPick(pick)}
-      style={styles.offer}
-    >
-      <Row apart gap="xs">
-        <FigureBlock type="heading" label={label} value={format.money(price)} />
-        <Icon name="add-circle" points={space.xl} />
-      </Row>
-    </Tappable>
+    <Stack gap="xs" style={styles.offer}>
+      <Text aria-hidden type="caption" tone="muted">
+        {label}
+      </Text>
+      <Tappable
+        aria-label={`Add ${spoken}, ${format.money(price)}`}
+        onPress={() => onPick(pick)}
+        style={styles.button}
+      >
+        <Row apart gap="xs">
+          <Text figures type="heading">
+            {format.money(price)}
+          </Text>
+          <Icon name="add-circle" points={space.xl} />
+        </Row>
+      </Tappable>
+    </Stack>
   );
   return (
     <>
@@ -88,9 +94,8 @@ export function EntryCard({ entry, onPick }: Props<CatalogueEntry>): ReactElemen
 }
 
 const useStyles = themedStyles((palette) => ({
-  offer: {
-    flexGrow: 1,
-    flexBasis: 110,
+  offer: { flexGrow: 1, flexBasis: 110 },
+  button: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.lg,

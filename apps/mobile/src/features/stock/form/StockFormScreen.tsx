@@ -37,7 +37,7 @@ function StockEditor({
 
   const save = async (draft: StockItemDraft): Promise<void> => {
     const moves = await run('saveStockItem', draft);
-    if (level && moves.length > 0) announce({ cause: changeText(level.item, draft.item, format), moves });
+    if (level) announce({ cause: changeText(level.item, draft.item, format), moves });
     leave();
   };
 
