@@ -2,6 +2,15 @@ import { sql } from 'kysely';
 import type { Database } from './driver';
 import { MIGRATIONS } from './migrations';
 
+const SETTINGS = [
+  'journal_mode = wal',
+  'synchronous = full',
+  'temp_store = memory',
+  // Ids are random, so each page of a first sync touches most of every index. Both are 16 MB.
+  'cache_size = -16000',
+  'wal_autocheckpoint = 4000',
+];
+
 export class NewerDatabaseError extends Error {
   constructor() {
     super(
@@ -17,9 +26,7 @@ export async function migrate(database: Database): Promise<void> {
   // Checked first, because even setting the journal mode writes to the file.
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
 
-  for (const setting of ['journal_mode = wal', 'synchronous = full', 'temp_store = memory']) {
-    await sql.raw(`pragma ${setting}`).execute(database);
-  }
+  for (const setting of SETTINGS) await sql.raw(`pragma ${setting}`).execute(database);
   if (version === MIGRATIONS.length) return;
   await database.transaction().execute(async (transaction) => {
     for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(transaction);

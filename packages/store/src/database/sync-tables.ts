@@ -11,8 +11,6 @@ export interface SyncTables {
   };
   /** The one batch that has been sent, or is about to be, and is not yet answered. */
   outbox: { versions: string; batch: string };
-  /** Records that a pull left alone because they had changed here, with the cursor that would bring them again. */
-  skippedPulls: { type: RecordType; id: string; since: number };
   /** Versions that the server would not take. They wait for an edit or a retry. */
   refusedWrites: { writeId: string; type: RecordType; id: string; message: string };
   /** Every photo that a record names, and which way it still has to go. */

@@ -31,15 +31,11 @@ function withLosers(records: readonly TypedRecord[]): TypedRecord[] {
   );
 }
 
-/** A pull never overwrites a local change. What it skips is noted, to come back for. */
-async function withoutLocal({ db }: QueryContext, arrivals: Arrival[], since: number): Promise<Arrival[]> {
+/** A pull never overwrites a local change. If that change then loses, the server stamps the winner again. */
+async function withoutLocal({ db }: QueryContext, arrivals: Arrival[]): Promise<Arrival[]> {
   const local = await db.selectFrom('records').select(['type', 'id']).where(IS_LOCAL).execute();
-  if (local.length === 0) return arrivals;
   const keys = new Set(local.map(({ type, id }) => type + id));
-  const isLocal = ({ row }: Arrival): boolean => keys.has(row.type + row.id);
-  const skipped = arrivals.filter(isLocal).map(({ row: { type, id } }) => ({ type, id, since }));
-  await putRows(db, 'skippedPulls', skipped);
-  return arrivals.filter((arrival) => !isLocal(arrival));
+  return arrivals.filter(({ row }) => !keys.has(row.type + row.id));
 }
 
 async function tellOpenForms({ db, openForms }: CommandContext, rows: RecordsTable[]): Promise<void> {
@@ -56,12 +52,12 @@ async function tellOpenForms({ db, openForms }: CommandContext, rows: RecordsTab
 }
 
 /** Stores a page with its cursor. */
-export async function applyPage(context: CommandContext, since: number, page: PullAnswer): Promise<void> {
+export async function applyPage(context: CommandContext, page: PullAnswer): Promise<void> {
   const { db } = context;
   const pulled = Object.entries(page.records).flatMap(([type, list]) =>
     list.map((sent) => arrivalOf(type, sent)),
   );
-  const taken = await withoutLocal(context, pulled, since);
+  const taken = await withoutLocal(context, pulled);
   const rows = taken.map(({ row }) => row);
   await tellOpenForms(context, rows);
   await withFreshCaches(
@@ -79,6 +75,5 @@ export async function applyPage(context: CommandContext, since: number, page: Pu
 export async function offerEverythingAgain({ db }: QueryContext): Promise<void> {
   await sql`update records set syncState = 'local'`.execute(db);
   await db.updateTable('photos').set({ pending: 'upload' }).where('pending', 'is', null).execute();
-  await db.deleteFrom('skippedPulls').execute();
   await db.updateTable('syncCursor').set({ since: 0 }).execute();
 }

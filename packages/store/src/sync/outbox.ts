@@ -68,17 +68,6 @@ async function markAnswered({ db }: QueryContext, versions: SentVersion[], stand
     where records.type = value ->> 0 and records.id = value ->> 1`.execute(db);
 }
 
-/** A winner from elsewhere comes only by pull, so go back for what was skipped while it was changed here. */
-async function rewindForSkipped({ db }: QueryContext): Promise<void> {
-  const { rows } = await sql<{ since: number }>`
-    delete from skippedPulls where exists (
-      select 1 from records where type = skippedPulls.type and id = skippedPulls.id and syncState != 'local'
-    ) returning since`.execute(db);
-  if (rows.length === 0) return;
-  const since = rows.reduce((earliest, row) => Math.min(earliest, row.since), Infinity);
-  await db.updateTable('syncCursor').set({ since }).where('since', '>', since).execute();
-}
-
 export async function settleOutgoing(
   context: QueryContext,
   { versions }: Outgoing,
@@ -107,5 +96,4 @@ export async function settleOutgoing(
       .where('since', '=', stamps.before)
       .execute();
   }
-  await rewindForSkipped(context);
 }

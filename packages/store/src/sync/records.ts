@@ -30,7 +30,7 @@ async function pullAll(
   api: RecordsApi,
   onPage: (progress: PullProgress) => void,
 ): Promise<PullAnswer> {
-  let { since } = await store.transact(({ db }) =>
+  const { since } = await store.transact(({ db }) =>
     db.selectFrom('syncCursor').select('since').executeTakeFirstOrThrow(),
   );
   let page = await api.pull(since);
@@ -41,8 +41,7 @@ async function pullAll(
   const keep = async (arrived: PullAnswer): Promise<void> => {
     const count = Object.values(arrived.records).reduce((sum, list) => sum + list.length, 0);
     if (count === 0) return;
-    await store.transact((context) => applyPage(context, since, arrived));
-    since = arrived.until;
+    await store.transact((context) => applyPage(context, arrived));
     pulled += count;
     onPage({ pulled, total });
   };
@@ -56,7 +55,7 @@ async function pullAll(
   return page;
 }
 
-/** Pushes all that waits, then pulls all that is new. Run one at a time. */
+/** Run one at a time. No pull starts while a push is unanswered, so the cursor never passes the winner of a lost one. */
 export async function syncRecords(
   store: Store,
   api: RecordsApi,

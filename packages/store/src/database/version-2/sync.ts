@@ -8,12 +8,6 @@ export const SYNC: readonly string[] = [
   ) strict`,
   'insert into syncCursor values (0, 0, null)',
   'create table outbox (versions text not null, batch text not null) strict',
-  `create table skippedPulls (
-    type text not null,
-    id text not null,
-    since integer not null,
-    primary key (type, id)
-  ) strict`,
   `create table refusedWrites (
     writeId text primary key,
     type text not null,
