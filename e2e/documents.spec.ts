@@ -1,10 +1,9 @@
 import { sharedPdf } from './support/paper';
-import { expect, test } from './support/test';
+import { join, setOffline, sync, test } from './support/phones';
+import { expect } from './support/test';
 
-test('a quote totals as it is typed, and converts with one tap', async ({ baker }) => {
-  await baker.start();
-  await baker.write('invoice', 'Corner Café', '10');
-  await baker.openEditor('quote', { known: 'Corner Café' });
+async function typeQuote(baker, client) {
+  await baker.openEditor('quote', client);
   await baker.tap('Add an item');
   await baker.fill({ 'Item 1': 'Lemon cake', 'Quantity of item 1': '2', 'Unit price of item 1': '30.00' });
   await baker.fill({
@@ -14,7 +13,26 @@ test('a quote totals as it is typed, and converts with one tap', async ({ baker 
     Tax: '8',
     Shipping: '5.00',
   });
+}
+
+test('acceptance check 4: 2 × 30.00 and 15.00, less 10%, with 8% tax and 5.00 shipping, total 77.90', async ({
+  baker,
+}) => {
+  await baker.start();
+  await typeQuote(baker, 'Corner Café');
   await expect(baker.part('pill-figure')).toHaveText('Total$77.90');
+  await baker.tap('Save quote');
+  await expect(baker.part('items-card')).toContainText(
+    'Subtotal$75.00Discount-$7.50Tax 8%$5.40Shipping$5.00Total$77.90',
+  );
+});
+
+test('acceptance check 5: an accepted quote converts to the next invoice, with the same lines', async ({
+  baker,
+}) => {
+  await baker.start();
+  await baker.write('invoice', 'Corner Café', '10');
+  await typeQuote(baker, { known: 'Corner Café' });
   await baker.tap('Save quote');
   // The second half of a double tap must not convert it.
   await baker.button('Mark accepted').dblclick({ delay: 80 });
@@ -26,6 +44,23 @@ test('a quote totals as it is typed, and converts with one tap', async ({ baker 
   await expect(baker.figure('Balance', 'balance-card')).toContainText('$77.90');
   await baker.tap(/^Q-0001/);
   await expect(baker.part('balance-card')).toContainText('Converted');
+});
+
+test('acceptance check 6: 40.00 on an invoice of 100.00 leaves 60.00, and 70.00 is refused', async ({
+  baker,
+  page,
+}) => {
+  await baker.start();
+  await baker.write('invoice', 'Corner Café', '100.00');
+  await baker.pay('40.00');
+  await expect(baker.part('balance-card')).toContainText('Partial');
+  await baker.tap('Record payment');
+  await baker.fill({ Amount: '70.00' });
+  await baker.tap('Record $70.00');
+  await expect(baker.text(/more than the balance of \$60\.00/).first()).toBeVisible();
+  await page.reload();
+  await expect(baker.figure('Balance', 'balance-card')).toContainText('$60.00');
+  await expect(baker.part('entry')).toHaveCount(1);
 });
 
 test('a draft is owed only once it is shared', async ({ baker }) => {
@@ -91,6 +126,37 @@ test('the editor rechecks a discount’s kind, says when it is capped, and remov
   ).toBeVisible();
   await baker.button('Remove item 1').dblclick({ delay: 20 });
   await expect(baker.field('Item 1')).toHaveValue('Second');
+});
+
+test('what is typed stays when another phone’s edit arrives, and both versions are kept', async ({
+  baker,
+  other,
+}) => {
+  await baker.start();
+  await baker.write('invoice', 'Corner Café', '100');
+  await join(other, baker);
+  await baker.openDocument('INV-0001');
+  await baker.menu('Edit');
+  await baker.fill({ 'Item 1': 'Typed here' });
+  await setOffline(true, baker);
+  await expect(baker.text(/^Offline/)).toBeVisible();
+
+  await other.openDocument('INV-0001');
+  await other.menu('Edit');
+  await other.fill({ 'Item 1': 'Typed there', 'Unit price of item 1': '120' });
+  await other.tap('Save invoice');
+  await expect(other.figure('Balance', 'balance-card')).toContainText('$120.00');
+  await sync(other);
+  await setOffline(false, baker);
+  // The document's own screen lies under the editor.
+  await expect(baker.page.getByTestId('items-card')).toContainText('Typed there', { timeout: 40_000 });
+  await expect(baker.field('Item 1')).toHaveValue('Typed here');
+  await expect(baker.part('pill-figure')).toHaveText('Total$100.00');
+
+  const pushed = baker.page.waitForResponse((response) => response.request().method() === 'POST');
+  await baker.tap('Save invoice');
+  await expect(baker.part('items-card')).toContainText('Typed here');
+  expect((await (await pushed).json()).results).toMatchObject([{ outcome: 'conflict' }]);
 });
 
 test('the largest amount is stored and summed to the cent', async ({ baker }) => {

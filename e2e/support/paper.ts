@@ -7,7 +7,7 @@ export async function sharedPdf(baker: Baker, button = 'Share') {
   await page.evaluate(() => document.getElementById('print-frame')?.remove());
   await baker.tap(button);
   const frame = page.locator('#print-frame');
-  const printer = await page.context().newPage();
+  const printer = await page.context().browser().newPage();
   await printer.setContent(await frame.getAttribute('srcdoc'));
   const name = await frame.getAttribute('title');
   const bytes = await printer.pdf({
@@ -20,5 +20,5 @@ export async function sharedPdf(baker: Baker, button = 'Share') {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const pages = (await extractText(pdf)).text.map((text) => text.replace(/\s+/g, ' '));
   const [, , width, height] = (await pdf.getPage(1)).view.map(Math.round);
-  return { name, pages, text: pages.join(' '), size: { width, height } };
+  return { pdf, name, pages, text: pages.join(' '), size: { width, height } };
 }

@@ -44,7 +44,7 @@ export function PhotoSheet({ title, onPicked, onRemove }: Props): ReactElement {
     onPicked(key);
     closeSheet();
   };
-  const from = (source: PhotoSource) => (): void => {
+  const start = (source: PhotoSource): void => {
     setBusy(true);
     setFault(undefined);
     attempt(() => keep(source).finally(() => setBusy(false)));
@@ -67,8 +67,8 @@ export function PhotoSheet({ title, onPicked, onRemove }: Props): ReactElement {
         <ActivityIndicator aria-label="Getting the photo ready" />
       ) : (
         <>
-          <LinkRow icon="camera-outline" label="Take a photo" onPress={from('camera')} />
-          <LinkRow icon="images-outline" label="Choose from library" onPress={from('library')} />
+          <LinkRow icon="camera-outline" label="Take a photo" onPress={() => start('camera')} />
+          <LinkRow icon="images-outline" label="Choose from library" onPress={() => start('library')} />
           {onRemove && (
             <SheetLinks
               links={[{ icon: 'trash-outline', label: 'Remove', danger: true, onPress: onRemove }]}
