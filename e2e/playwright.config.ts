@@ -20,7 +20,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npx sirv apps/mobile/dist/web --single --dotfiles --quiet --host 127.0.0.1 --port ${WEB_PORT}`,
+    command: `node scripts/bundle-api.mjs && npx sirv apps/mobile/dist/web --single --dotfiles --quiet --host 127.0.0.1 --port ${WEB_PORT}`,
     cwd: '..',
     port: WEB_PORT,
   },

@@ -10,6 +10,10 @@ const LEFT_OUT = [
   /file-migration-provider/,
   // Our toasts draw their own icon, and the library's would add a dozen icon fonts.
   /^react-native-vector-icons\//,
+  // Paper's default icons. The app gives its components none, and draws Ionicons.
+  /^@expo\/vector-icons\/MaterialCommunityIcons$/,
+  // zod's sixty languages. It loads English by itself.
+  /\/locales\/index\.c?js$/,
 ];
 config.resolver.resolveRequest = (context, name, platform) =>
   LEFT_OUT.some((pattern) => pattern.test(name))

@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import helmet from 'helmet';
+import { join } from 'node:path';
 import { AppModule } from './app.module';
 import type { Database } from './common/database/database';
 import { openDatabase } from './common/database/open-database';
@@ -11,15 +12,22 @@ import { ErrorAnswerFilter } from './common/http/error-answer.filter';
 import { JsonBodyInterceptor } from './common/http/json-body';
 import { noStore } from './common/http/no-store';
 import { requestLog } from './common/http/request-log';
+import { webApp } from './common/http/web-app';
 import type { Settings } from './common/settings';
 import { loadSigningSecret } from './common/signing-secret';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
+interface AppParts {
+  open?: (settings: Settings) => Promise<Database>;
+  /** The folder that `npm run build` fills. */
+  builtFiles?: string;
+}
+
 /** The whole API, ready to listen. Closing it closes its database. */
 export async function createApp(
   settings: Settings,
-  open: (settings: Settings) => Promise<Database> = openDatabase,
+  { open = openDatabase, builtFiles }: AppParts = {},
 ): Promise<NestExpressApplication> {
   const signingSecret = settings.jwtSecret ?? loadSigningSecret(settings.dataDir);
   const database = await open(settings);
@@ -44,7 +52,8 @@ export async function createApp(
   app.useGlobalInterceptors(new JsonBodyInterceptor());
   app.useGlobalPipes(bodyValidation());
   app.useGlobalFilters(new ErrorAnswerFilter());
-  serveApiReference(app);
+  serveApiReference(app, builtFiles && join(builtFiles, 'reference'));
+  if (builtFiles) app.use(webApp(join(builtFiles, 'web')));
 
   return app.init();
 }

@@ -27,7 +27,7 @@ export async function openAppInMemory(env: Record<string, string> = {}) {
   const database = new Database({ dialect: sqliteDialect(() => ':memory:') });
   await migrate(database);
   const settings = readSettings({ LOG_LEVEL: 'silent', ...storage, ...env });
-  return serve(await createApp(settings, async () => database), storage);
+  return serve(await createApp(settings, { open: async () => database }), storage);
 }
 
 export type OpenApp = Awaited<ReturnType<typeof openApp>>;

@@ -6,7 +6,9 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
-const COMMAND = ['--import', './apps/api/register.mjs', 'apps/api/src/main.ts'];
+const FROM_SOURCES = ['--import', './apps/api/register.mjs', 'apps/api/src/main.ts'];
+/** Node's arguments for the bundle that `npm run build:api` makes. */
+export const BUILT_COMMAND = ['dist/home-baker.js'];
 const START_TIMEOUT_MS = 60_000;
 // The developer's own settings must never point a test at real data. The API reads '' as unset.
 const UNSET = {
@@ -25,8 +27,8 @@ const leftovers: (() => void)[] = [];
 process.once('exit', () => leftovers.reverse().forEach((clear) => clear()));
 
 /** Spawns the real start command on loopback. `port` rejects with the output if it ends without listening. */
-export function spawnApi(env: Environment) {
-  const child = spawn(process.execPath, COMMAND, {
+export function spawnApi(env: Environment, command = FROM_SOURCES) {
+  const child = spawn(process.execPath, command, {
     cwd: ROOT,
     env: { ...process.env, ...UNSET, HOST: '127.0.0.1', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -56,10 +58,11 @@ export function spawnApi(env: Environment) {
 }
 
 /** A running API with an empty data folder, which lasts until the calling process ends. */
-export async function startApi(options: { port?: number; env?: Environment } = {}) {
+export async function startApi(options: { port?: number; env?: Environment; command?: string[] } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'baker-api-'));
   leftovers.push(() => rmSync(dataDir, { recursive: true, force: true }));
-  const spawnOn = (port: number) => spawnApi({ DATA_DIR: dataDir, PORT: String(port), ...options.env });
+  const spawnOn = (port: number) =>
+    spawnApi({ DATA_DIR: dataDir, PORT: String(port), ...options.env }, options.command);
 
   let running = spawnOn(options.port ?? 0);
   const port = await running.port;

@@ -1,7 +1,7 @@
-import { appHost } from './app-host';
+import { appHost, servingApi } from './app-host';
 
 export function apiAddress(): string {
-  const configured = process.env.EXPO_PUBLIC_API_URL?.trim();
+  const configured = servingApi() ?? process.env.EXPO_PUBLIC_API_URL?.trim();
   if (configured) return configured.replace(/\/+$/, '');
   const host = appHost();
   if (!host) throw new Error('This build has no server address. Build it with EXPO_PUBLIC_API_URL set.');

@@ -3,7 +3,8 @@ import { applyDecorators, type INestApplication } from '@nestjs/common';
 import { ApiResponse, DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { type FailureCode, FAILURES } from './failures';
 
-export function serveApiReference(app: INestApplication): void {
+/** A bundle names the folder that holds its copy of the page's scripts. */
+export function serveApiReference(app: INestApplication, scriptFolder?: string): void {
   const outline = new DocumentBuilder()
     .setTitle('Home baker API')
     .setDescription('Accounts, sync and photos for the phone app. Every error is `{ code, message }`.')
@@ -11,6 +12,7 @@ export function serveApiReference(app: INestApplication): void {
     .build();
   SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, outline), {
     customSiteTitle: outline.info.title,
+    customSwaggerUiPath: scriptFolder,
   });
 }
 
