@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type Day,
+  moneyText,
+  noonOf,
+  plusDays,
+  type SellableEntry,
+  type Stage,
+} from '../packages/domain/src';
+import type { DocumentDraft, Store } from '../packages/store/src';
+import type { Bake } from './kitchen';
+
+const CLIENTS = [
+  'Corner Café',
+  'Amara Okafor',
+  'Priya Nair',
+  'Tom Becker',
+  'Lucía Romero',
+  'Hannah Weiss',
+  'Oak Street School',
+] as const;
+const STAGES: Stage[] = ['Pending', 'Confirmed', 'InProgress', 'Ready', 'Delivered'];
+const TERMS_DAYS = 14;
+
+/** Days count from today, so the past is negative. */
+interface Sale {
+  client: (typeof CLIENTS)[number];
+  title: string;
+  bakes: Partial<Record<Bake, number>>;
+  ordered: number;
+  due: number;
+  stage: Stage;
+  /** An invoice, unless this says otherwise. */
+  paper?: 'quote' | 'none';
+  payments?: [day: number, amount: number | 'the rest'][];
+}
+
+const USUAL_ORDERS: Pick<Sale, 'client' | 'title' | 'bakes'>[] = [
+  { client: 'Corner Café', title: 'Counter cakes', bakes: { 'Lemon drizzle': 3, Brownies: 2 } },
+  { client: 'Priya Nair', title: 'Birthday cake', bakes: { 'Birthday drip cake': 1 } },
+  { client: 'Corner Café', title: 'Counter cakes', bakes: { 'Victoria sponge': 2, Brownies: 3 } },
+  { client: 'Tom Becker', title: 'Office treats', bakes: { 'Vanilla cupcakes': 2 } },
+  { client: 'Lucía Romero', title: 'Sunday lunch', bakes: { 'Chocolate fudge cake': 1 } },
+  { client: 'Oak Street School', title: 'Bake sale', bakes: { 'Vanilla cupcakes': 4, 'Lemon drizzle': 2 } },
+  { client: 'Amara Okafor', title: 'Afternoon tea', bakes: { 'Victoria sponge': 1, 'Lemon drizzle': 1 } },
+];
+
+/** Six months of them, all paid on the day. */
+const HISTORY = Array.from({ length: 44 }, (_, index): Sale => {
+  const due = index * 4 - 175;
+  const usual = USUAL_ORDERS[index % USUAL_ORDERS.length] as Sale;
+  return { ...usual, ordered: due - 5, due, stage: 'Delivered', payments: [[due, 'the rest']] };
+});
+
+const OPEN: Sale[] = [
+  {
+    client: 'Tom Becker',
+    title: 'Leaving party',
+    bakes: { 'Chocolate fudge cake': 1, Brownies: 1 },
+    ordered: -23,
+    due: -19,
+    stage: 'Delivered',
+  },
+  {
+    client: 'Amara Okafor',
+    title: 'Zara’s 7th birthday',
+    bakes: { 'Birthday drip cake': 1, 'Vanilla cupcakes': 2 },
+    ordered: -8,
+    due: 1,
+    stage: 'InProgress',
+    payments: [
+      [-8, 80_00],
+      [-1, 40_00],
+    ],
+  },
+  {
+    client: 'Hannah Weiss',
+    title: 'Hannah and Sam’s wedding',
+    bakes: { 'Two-tier wedding cake': 1 },
+    ordered: -6,
+    due: 24,
+    stage: 'Confirmed',
+    paper: 'quote',
+    payments: [[-4, 150_00]],
+  },
+  {
+    client: 'Corner Café',
+    title: 'Counter cakes',
+    bakes: { 'Lemon drizzle': 3, Brownies: 2 },
+    ordered: -2,
+    due: 0,
+    stage: 'Ready',
+  },
+  {
+    client: 'Lucía Romero',
+    title: 'Baby shower',
+    bakes: { 'Vanilla cupcakes': 3 },
+    ordered: -1,
+    due: 4,
+    stage: 'Pending',
+    paper: 'none',
+  },
+];
+
+/** Sets the store's clock to a day, counted from today, and answers with its date. */
+export type GoToDay = (day: number) => Day;
+
+async function placeOrder(store: Store, goTo: GoToDay, sale: Sale, clientId: string): Promise<string> {
+  const catalogue = (await store.query('catalogue')) as SellableEntry[];
+  const chosen = catalogue.flatMap(({ name, whole }) => {
+    const count = sale.bakes[name as Bake];
+    return count ? [{ ...whole, count }] : [];
+  });
+  const id = randomUUID();
+  await store.run('saveOrder', {
+    id,
+    clientId,
+    title: sale.title,
+    dueAt: noonOf(plusDays(goTo(sale.ordered), sale.due - sale.ordered)).toISOString(),
+    fulfilment: 'pickup',
+    price: moneyText(chosen.reduce((sum, { price, count }) => sum + price * count, 0)),
+    items: chosen.map(({ pick: { productKey, ...pick }, count }) => ({
+      ...pick,
+      id: randomUUID(),
+      quantity: `${count}`,
+    })),
+  });
+  goTo(Math.min(sale.due, 0));
+  for (const from of STAGES.slice(0, STAGES.indexOf(sale.stage))) {
+    await store.run('moveOrder', { id, from, move: 'advance' });
+  }
+  return id;
+}
+
+async function bill(store: Store, goTo: GoToDay, sale: Sale, orderId: string): Promise<void> {
+  const { clientId, lines } = (await store.query('draftFromOrder', orderId))!;
+  const issueDate = goTo(sale.ordered);
+  const lastDay = plusDays(issueDate, TERMS_DAYS);
+  const draft: DocumentDraft = {
+    id: randomUUID(),
+    ...(sale.paper === 'quote'
+      ? { kind: 'quote', validUntil: lastDay, deposit: { type: 'amount', value: '150.00' } }
+      : { kind: 'invoice', dueDate: lastDay }),
+    clientId,
+    orderId,
+    issueDate,
+    lines: lines.map((line) => ({ ...line, id: randomUUID() })),
+    discountType: 'pct',
+    discountValue: '0',
+    taxPct: '0',
+    shipping: '0',
+    terms: '',
+  };
+  await store.run('saveDocument', { draft });
+  for (const [day, paid] of sale.payments ?? []) {
+    const amount =
+      paid === 'the rest' ? (await store.query('document', draft.id))!.statement.figures.balance : paid;
+    const method = day % 2 === 0 ? 'transfer' : 'cash';
+    await store.run('changeLedger', {
+      documentId: draft.id,
+      action: { do: 'pay', id: randomUUID(), amount, paidOn: goTo(day), method },
+    });
+  }
+}
+
+export async function trade(store: Store, goTo: GoToDay): Promise<void> {
+  const clientIds = new Map<string, string>();
+  for (const sale of [...HISTORY, ...OPEN].sort((a, b) => a.ordered - b.ordered)) {
+    const name = sale.client;
+    const id = clientIds.get(name) ?? randomUUID();
+    if (!clientIds.has(name)) {
+      goTo(sale.ordered);
+      await store.run('saveClient', { id, name, phone: `+1 202 555 010${CLIENTS.indexOf(name)}` });
+      clientIds.set(name, id);
+    }
+    const orderId = await placeOrder(store, goTo, sale, id);
+    if (sale.paper !== 'none') await bill(store, goTo, sale, orderId);
+  }
+}
