@@ -34,7 +34,7 @@ export function webApp(folder: string): Router {
     const isHashed = HASHED_FILE.test(path);
     // A browser that opens a screen's address asks for HTML by name, and a caller of the API does not.
     if (isHashed) request.url = `/${basename(path)}`;
-    else if (request.get('Accept')?.includes('text/html')) request.url = '/';
+    else if (request.get('Accept')?.includes('text/html')) request.url = '/index.html';
     (isHashed ? hashedFiles : plainFiles)(request, response, (error?: unknown) => {
       request.url = url;
       next(error);
