@@ -7,7 +7,7 @@ import type { Chance } from './chance';
 export function randomEdit(device: Device, chance: Chance): [string, unknown] | undefined {
   const any = (type: string, where = 'true') => {
     const row = chance.pick(
-      device.rows(`select body from records where type = ? and ${where} order by id limit 3`, type),
+      device.rows(`select body from records where type = ? and ${where} order by id limit 2`, type),
     );
     return row && JSON.parse(row.body);
   };
@@ -36,7 +36,7 @@ export function randomEdit(device: Device, chance: Chance): [string, unknown] | 
 
   return chance.pick(
     [
-      ['saveClient', { id: chance.id(), name: word() }],
+      (!client || chance.oneIn(3)) && ['saveClient', { id: chance.id(), name: word() }],
       client && ['saveClient', { id: client.id, name: word() }],
       client && ['saveClient', { id: client.id, name: client.name, notes: word() }],
       client && ['deleteClient', client.id],

@@ -12,7 +12,7 @@ import { faultyNetwork } from './network';
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Number(process.env.SEEDS ?? 25);
-const STEPS = 60;
+const STEPS = 70;
 const DAY_MS = 86_400_000;
 
 afterEach(() => {
@@ -59,12 +59,13 @@ async function simulate(url: string, seed: number) {
     await phone.query('syncSummary');
     const form = forms.get(phone);
     if (form) {
+      if (chance.oneIn(2)) return;
       await save(phone, form.command, form.seen);
       forms.delete(phone);
       return form.close();
     }
     const command = randomEdit(phone, chance);
-    if (command[0] !== 'saveClient' || chance.oneIn(2)) return save(phone, command);
+    if (command[0] !== 'saveClient' || chance.oneIn(3)) return save(phone, command);
     forms.set(phone, { command, seen: versionsOn(phone), close: phone.store.beginEdit(command[1].id) });
   }
 
