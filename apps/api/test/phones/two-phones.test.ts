@@ -1,3 +1,4 @@
+import { syncRecords } from '@baker/store';
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { BUSINESS, CLIENT_ID } from '../../../../packages/store/test/phone';
@@ -99,6 +100,23 @@ test('saving a form that a pull has overtaken keeps both versions', async () => 
   expect((await first.query('syncProblems')).conflicts).toMatchObject([
     { losing: { name: 'Corner Coffee' } },
   ]);
+});
+
+test('a winner that a pull skipped, because of an edit that then loses, still arrives', async () => {
+  const { first, second } = await twoPhones();
+  const pull = async (since: number) => {
+    await second.run('saveClient', { id: CLIENT_ID, name: 'Earlier' });
+    aMinuteLater();
+    await first.run('saveClient', { id: CLIENT_ID, name: 'Later' });
+    await first.sync();
+    return second.api.pull(since);
+  };
+  await syncRecords(second.store, { ...second.api, pull });
+  expect(await clientOn(second)).toMatchObject({ name: 'Earlier' });
+
+  await second.sync();
+  expect(await clientOn(second)).toMatchObject({ name: 'Later' });
+  expect((await second.query('syncProblems')).conflicts).toMatchObject([{ losing: { name: 'Earlier' } }]);
 });
 
 test('a clock that is days behind does not lose the later edit', async () => {
