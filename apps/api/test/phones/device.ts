@@ -12,7 +12,11 @@ export function keeperOf(first) {
   };
 }
 
-export async function openDevice(client: ApiClient, signIn, { skewMs = 0, newId = randomUUID } = {}) {
+export async function openDevice(
+  client: ApiClient,
+  signIn,
+  { skewMs = 0, newId = randomUUID, contents = undefined } = {},
+) {
   const keeper = keeperOf(signIn);
   const open = async (source) => {
     const file = openNodeFile(source);
@@ -27,7 +31,7 @@ export async function openDevice(client: ApiClient, signIn, { skewMs = 0, newId 
   };
 
   const device = {
-    ...(await open(':memory:')),
+    ...(await open(contents ?? ':memory:')),
     keeper,
     run: (name, input?) => device.store.run(name, input),
     query: (name, ...input) => device.store.query(name, ...input),

@@ -1,35 +1,18 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { MIGRATIONS } from '../../src/database/migrations';
-import { openNodeFile } from '../node-file';
-import { ALL_TIME, openPhone, temporaryPath } from '../phone';
+import { ALL_TIME } from '../phone';
+import { dumpOf, openOldFile, schemaAfter } from './frozen';
 
-const DUMP = readFileSync(new URL('version-1.sql', import.meta.url), 'utf8');
 const CLIENT_ID = '00000000-0000-4000-8000-000000000001';
 const QUOTE_ID = '00000000-0000-4000-8000-000000000010';
 const INVOICE_ID = 'ba2ff248-893d-50cf-830f-952528eadf05';
 
-function openOldFile() {
-  const path = temporaryPath();
-  openNodeFile(path).sqlite.exec(DUMP).close();
-  return openPhone({ path });
-}
-
-function schemaAfter(script: string) {
-  const { sqlite } = openNodeFile();
-  const statements = sqlite.exec(script).prepare('select sql from sqlite_schema where sql is not null');
-  return statements
-    .pluck()
-    .all()
-    .map((sql) => sql.replace(/\s+/g, ' '));
-}
-
 test('migration 1 still makes the schema that version-1 files have', () => {
-  expect(schemaAfter(MIGRATIONS[0].join(';'))).toEqual(schemaAfter(DUMP));
+  expect(schemaAfter(MIGRATIONS[0].join(';'))).toEqual(schemaAfter(dumpOf(1)));
 });
 
 test('a version-1 file shows the same money', async () => {
-  const phone = await openOldFile();
+  const phone = await openOldFile(1);
   expect(await phone.query('document', INVOICE_ID)).toMatchObject({
     business: { name: 'Crumb & Co', howToPay: 'Cash or transfer' },
     client: { name: 'Zoë O’Neil' },
@@ -60,7 +43,7 @@ test('a version-1 file shows the same money', async () => {
 });
 
 test('a version-1 file shows the same stock and prices', async () => {
-  const phone = await openOldFile();
+  const phone = await openOldFile(1);
   expect(await phone.query('stockLevels')).toMatchObject([
     { item: { name: 'Flour' }, onHand: '200', low: true },
   ]);
@@ -70,7 +53,7 @@ test('a version-1 file shows the same stock and prices', async () => {
 });
 
 test('work carries on in a version-1 file', async () => {
-  const phone = await openOldFile();
+  const phone = await openOldFile(1);
   expect(await phone.run('convertQuote', QUOTE_ID)).toBe(INVOICE_ID);
   const action = { do: 'restore', id: '00000000-0000-4000-8000-000000000022' } as const;
   await phone.run('changeLedger', { documentId: INVOICE_ID, action });
