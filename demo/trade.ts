@@ -109,7 +109,9 @@ async function placeOrder(store: Store, goTo: GoToDay, sale: Sale, clientId: str
   const catalogue = (await store.query('catalogue')) as SellableEntry[];
   const chosen = catalogue.flatMap(({ name, whole }) => {
     const count = sale.bakes[name as Bake];
-    return count ? [{ ...whole, count }] : [];
+    // Rounded up to whole dollars, as a baker would quote it.
+    const price = Math.ceil(whole.price / 100) * 100;
+    return count ? [{ pick: { ...whole.pick, unitPrice: moneyText(price) }, price, count }] : [];
   });
   const id = randomUUID();
   await store.run('saveOrder', {

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { startApi } from '../../apps/api/test/start-api';
 import { Baker, PASSWORD } from '../support/baker';
 import { fillLemonDrizzle } from '../support/costing';
+import { addPhoto } from '../support/photos';
 import { test as browserTest, expect } from '../support/test';
 import { packAndInstall } from './install';
 
@@ -51,7 +52,11 @@ test('a part payment outlives a reload and a restart, and reaches a second devic
     'console',
     (message) => /Content Security Policy/.test(message.text()) && blocked.push(message.text()),
   );
-  await baker.start();
+  await baker.signUp();
+  await baker.fill({ 'Business name': 'Rosa’s Bakes' });
+  await addPhoto(baker, 'Add logo', 'apps/mobile/assets/icon.png');
+  await baker.tap('Start baking');
+  await expect(baker.part('tile-owed')).toBeVisible();
   await fillLemonDrizzle(baker);
   await expect(baker.figure('Sell price a batch')).toContainText('$25.20');
   await baker.tap('Save recipe');
@@ -61,6 +66,7 @@ test('a part payment outlives a reload and a restart, and reaches a second devic
   await expect(baker.figure('Balance', 'balance-card')).toContainText('$60.00');
   await page.goto(`${page.url()}/preview`);
   await expect(page.frameLocator('iframe').getByText('Corner Café')).toBeVisible();
+  await expect(page.frameLocator('iframe').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await api.restart();
 
   const second = new Baker(await (await browser.newContext()).newPage());
