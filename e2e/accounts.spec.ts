@@ -1,6 +1,7 @@
 import { mailedCode } from '../apps/api/test/mail';
 import { Baker, PASSWORD } from './support/baker';
 import { addClient, answer, join, openClient, setOffline, signIn, sync, test } from './support/phones';
+import { addPhoto } from './support/photos';
 import { expect } from './support/test';
 
 async function signOut(baker) {
@@ -97,11 +98,7 @@ test('deleting the account needs its password, and leaves nothing on either phon
   await baker.start();
   await addClient(baker, 'Zebedee');
   await baker.more('Business settings');
-  await baker.tap('Add logo');
-  const chooser = page.waitForEvent('filechooser');
-  await baker.tap('Choose from library');
-  await (await chooser).setFiles('apps/mobile/assets/icon.png');
-  await baker.sheetGone();
+  await addPhoto(baker, 'Add logo', 'apps/mobile/assets/icon.png');
   await baker.tap('Save');
   await join(other, baker);
   await baker.more('Delete account');
