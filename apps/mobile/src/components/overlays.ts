@@ -23,6 +23,8 @@ let sheetsOpened = 0;
 
 /** Shows a sheet, in place of any that is open. */
 export function openSheet(content: ReactElement): void {
+  // A sheet makes room only for a keyboard that opens after it, and would lie under this one.
+  Keyboard.dismiss();
   Toast.hide();
   useOverlays.setState({ sheet: { serial: ++sheetsOpened, content, closing: false } });
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/layout';
 import { openSheet } from '@/components/overlays';
@@ -22,7 +21,6 @@ export function PhotoEntry({
   } = useController<Record<string, string>>({ name });
   const verb = photoKey ? 'Change' : 'Add';
   const choose = (): void => {
-    Keyboard.dismiss();
     openSheet(
       <PhotoSheet title={spoken} onPicked={onChange} onRemove={photoKey ? () => onChange('') : undefined} />,
     );

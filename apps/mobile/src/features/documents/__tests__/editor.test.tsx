@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dayOf, documentTotals, instantAt, plusDays } from '@baker/domain';
 import { takingsCsv } from '@baker/paperwork';
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { formatterFor } from '@/data/business';
 import { addInvoice, eventually, launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
 
@@ -43,6 +44,17 @@ test('a keystroke works the totals out once', async () => {
   await type('Unit price of item 1', '12');
   await seeFigure('Deposit asked', '£6.00');
   expect(documentTotals).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet that opens over a form puts the keyboard away, which would cover it', async () => {
+  await openBooks();
+  await launch();
+  await tap(/Invoice a client/);
+  await type('Unit price of item 1', '12');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await tap('Add from recipes and designs');
+  await see('No recipes or designs yet');
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('an invoice starts from its order, is offered the order’s day, and exports no cost', async () => {
