@@ -38,7 +38,8 @@ export function Photo({ photoKey, label }: Props): ReactElement {
   return (
     <>
       <Tappable aria-label={label} onPress={() => setOpen(true)} style={styles.frame}>
-        <Image source={{ uri }} accessibilityLabel="" style={styles.image} />
+        {/* A copy in the library's disk cache would outlive a deleted account. */}
+        <Image source={{ uri }} cachePolicy="memory" accessibilityLabel="" style={styles.image} />
       </Tappable>
       {isOpen && (
         <FullPhoto

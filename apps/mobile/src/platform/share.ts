@@ -1,8 +1,9 @@
 import { PAGE_MARGIN_POINTS, type Paper, PAPER_POINTS, type Printable } from '@baker/paperwork';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Share } from 'react-native';
+import { sharingFolder } from './leftovers';
 
 async function shareFile(
   name: string,
@@ -10,8 +11,8 @@ async function shareFile(
   encoding: 'utf8' | 'base64',
   type: SharingOptions,
 ): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(sharingFolder(), name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content, { encoding });
   await shareAsync(file.uri, { ...type, dialogTitle: name });
 }

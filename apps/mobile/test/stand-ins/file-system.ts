@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { dirname } from 'node:path';
 
 export const disk = new Map();
 export const Paths = { cache: 'file:///cache', document: 'file:///documents' };
@@ -45,8 +46,9 @@ export class File {
     this.uri = uri;
   }
 
-  create({ overwrite } = {}) {
+  create({ overwrite, intermediates } = {}) {
     if (disk.has(this.uri) && !overwrite) throw new Error('The file already exists');
+    if (intermediates) disk.set(dirname(this.uri), 'folder');
     disk.set(this.uri, '');
   }
 

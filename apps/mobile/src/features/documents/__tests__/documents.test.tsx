@@ -60,10 +60,10 @@ test('the PDF is printed on A4 in Britain and shared under the invoice’s numbe
   }
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
   expect(shareAsync).toHaveBeenLastCalledWith(
-    'file:///cache/INV-0001.pdf',
+    'file:///cache/Sharing/INV-0001.pdf',
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
-  expect(disk.get('file:///cache/INV-0001.pdf')).toContain('&lt;b&gt;Zoë &amp; Co');
+  expect(disk.get('file:///cache/Sharing/INV-0001.pdf')).toContain('&lt;b&gt;Zoë &amp; Co');
 });
 
 test('a failed save says why and keeps what was typed', async () => {

@@ -60,7 +60,9 @@ test('a photo that has not arrived is asked about before sharing, and then shows
   await eventually(() => screen.getByLabelText('Photo of Cake'));
   await tap('Share');
   await eventually(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-  const [, inlined] = /src="data:image\/webp;base64,([^"]+)"/.exec(disk.get('file:///cache/INV-0001.pdf'));
+  const [, inlined] = /src="data:image\/webp;base64,([^"]+)"/.exec(
+    disk.get('file:///cache/Sharing/INV-0001.pdf'),
+  );
   expect(atob(inlined)).toMatch(/^webp 200x150/);
   jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation((_uri, _headers, found) => found(800, 600));
   await tap('Photo of Cake');
