@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { act } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native/pure';
 import { Toast } from 'toastify-react-native';
 import { disk } from './stand-ins/file-system';
 import { keychain } from './stand-ins/secure-store';
@@ -50,5 +50,9 @@ beforeEach(() => {
   for (const contents of [disk, keychain, files]) contents.clear();
 });
 
-// The library leaves its timer running when it is unmounted.
-afterEach(() => act(async () => Toast.hide()));
+// Comes before Testing Library's own clean-up, which lets the app's timers fire outside act() before it unmounts.
+afterEach(async () => {
+  // The library leaves its timer running when it is unmounted.
+  await act(async () => Toast.hide());
+  await cleanupAsync();
+});

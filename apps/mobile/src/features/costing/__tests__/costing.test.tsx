@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Labelled } from '@/forms/Labelled';
 import { eventually, launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
 import { costView } from '../pricing/cost-view';
@@ -75,7 +75,7 @@ test('among 40 ingredients, a margin keystroke prices once, costs nothing again 
     await type('Margin', margin);
     await seeFigure('Sell price a batch', price);
     expect([priceView.mock.calls.length, costView.mock.calls.length]).toEqual([1, 0]);
-    fireEvent(screen.getByLabelText('Margin'), 'blur');
+    await fireEventAsync(screen.getByLabelText('Margin'), 'blur');
     await eventually(() =>
       expect(screen.queryAllByText('Use 0 to 500%.')).toHaveLength(price === '—' ? 1 : 0),
     );
@@ -93,7 +93,7 @@ test('among 40 ingredients, a margin keystroke prices once, costs nothing again 
 test('the slider sets the margin, and an own price is held against it', async () => {
   const books = await openScones();
   await see('50% on top of cost. Profit £0.50, 33.3% of the price.');
-  fireEvent(screen.getByLabelText('Margin slider'), 'valueChange', 35);
+  await fireEventAsync(screen.getByLabelText('Margin slider'), 'valueChange', 35);
   await see('200% on top of cost. Profit £2.00, 66.7% of the price.');
 
   await type('Own price', '0.90');

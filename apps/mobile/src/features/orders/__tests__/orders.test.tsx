@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayAndTimeOf } from '@baker/domain';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { eventually, launch, openBooks, tap } from '../../../../test/phone';
 
@@ -22,7 +22,7 @@ test('the phone’s time picker changes an order’s time and keeps its day', as
       : screen.UNSAFE_getByType('DateTimePicker').props;
   expect([picker.mode, dayAndTimeOf(picker.value).time]).toEqual(['time', dayAndTimeOf(now).time]);
   await act(async () => picker.onValueChange({}, new Date('2020-06-01T16:45')));
-  fireEvent.press(screen.getByLabelText('Save order', { includeHiddenElements: true }));
+  await fireEventAsync.press(screen.getByLabelText('Save order', { includeHiddenElements: true }));
 
   await eventually(async () => {
     const saved = await books.query('order', id);

@@ -1,6 +1,6 @@
 import { dayOf, noonOf, plusDays } from '@baker/domain';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
@@ -43,8 +43,10 @@ test('two presses of Record make one payment', async () => {
   await tap('Record payment on INV-0001');
   await type('Amount', '30');
   const record = await screen.findByRole('button', { name: 'Record £30.00' });
-  fireEvent.press(record);
-  fireEvent.press(record);
+  await act(async () => {
+    fireEvent.press(record);
+    fireEvent.press(record);
+  });
   await see('£30.00 recorded');
   expect(await entries()).toHaveLength(1);
 });
@@ -58,7 +60,7 @@ test('the phone’s date picker sets the day that the payment is saved with', as
       ? DateTimePickerAndroid.open.mock.calls[0][0]
       : screen.UNSAFE_getByType('DateTimePicker').props;
   await act(async () => picker.onValueChange({}, noonOf(yesterday)));
-  fireEvent.press(screen.getByLabelText('Record £100.00', { includeHiddenElements: true }));
+  await fireEventAsync.press(screen.getByLabelText('Record £100.00', { includeHiddenElements: true }));
   await eventually(async () => expect(await entries()).toMatchObject([{ paidOn: yesterday }]));
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addStock, openStock } from '../../../../test/cupboard';
 import { eventually, launch, openBooks, see, seeFigure, tap, type } from '../../../../test/phone';
@@ -15,8 +15,10 @@ async function adjustFlour(verb, grams, leaving) {
 async function scan(data) {
   await tap('Scan a barcode');
   const view = await screen.findByTestId('camera');
-  fireEvent(view, 'barcodeScanned', { data });
-  fireEvent(view, 'barcodeScanned', { data });
+  await act(async () => {
+    fireEvent(view, 'barcodeScanned', { data });
+    fireEvent(view, 'barcodeScanned', { data });
+  });
 }
 
 test('running low asks for permission and notifies, once for each crossing and not again on a restart', async () => {
