@@ -106,6 +106,7 @@ for (const [choice, kept] of [
     await baker.write('quote', 'Amelia Hart', '200', { Deposit: '25' });
     await baker.tap('Take deposit');
     await baker.tap('Record $50.00');
+    await expect(baker.button('Convert to invoice')).toBeVisible();
     await baker.menu('Decline');
     await baker.choose(choice);
     await baker.tap('Decline quote');

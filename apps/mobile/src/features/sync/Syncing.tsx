@@ -44,8 +44,10 @@ function syncerFor(store: Store, session: SignedIn, client: QueryClient): Syncer
     if (isStarting) return;
     clearTimeout(timer);
     const waitMs = status.progress ? rereadAt + LONG_PULL_REREAD_MS - performance.now() : 0;
-    if (waitMs > 0) timer = setTimeout(reread, waitMs);
-    else reread();
+    if (waitMs <= 0) return reread();
+    timer = setTimeout(reread, waitMs);
+    // Reads of one record do not wait, because a form opens on the copy that the screen under it holds.
+    void client.invalidateQueries({ predicate: ({ queryKey }) => typeof queryKey[1] === 'string' });
   };
   const onChange = (): void => void (hasChanges = true);
   return createSyncer({ store, api: session.api, photos: photosWhileSignedIn(session), onStatus, onChange });
