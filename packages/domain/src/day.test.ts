@@ -25,3 +25,11 @@ test('periods follow the calendar', () => {
   expect(periodBefore('2027-01-01', 'quarter')).toEqual({ from: '2026-10-01', to: '2026-12-31' });
   expect(periodAround('2027-12-31', 'year')).toEqual({ from: '2027-01-01', to: '2027-12-31' });
 });
+
+test.each([
+  ['en-US', true, '00:30', '00:30'],
+  ['en-GB', false, '12:30', '12:30 pm'],
+  ['en-US', undefined, '14:30', '2:30 PM'],
+])('a time in %s follows the phone’s 24-hour setting of %s', (locale, uses24hourClock, time, shown) => {
+  expect(createFormatter(locale, 'USD', '.', uses24hourClock).time(time).replace(/\s/, ' ')).toBe(shown);
+});

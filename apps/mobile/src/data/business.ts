@@ -15,7 +15,8 @@ const formatters = new Map<string, Formatter>();
 
 export function formatterFor(currency: string): Formatter {
   const formatter =
-    formatters.get(currency) ?? createFormatter(region.locale, currency, region.decimalSeparator);
+    formatters.get(currency) ??
+    createFormatter(region.locale, currency, region.decimalSeparator, region.uses24hourClock);
   formatters.set(currency, formatter);
   return formatter;
 }

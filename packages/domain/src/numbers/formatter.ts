@@ -38,8 +38,13 @@ function dayWriter(locale: string, options: Intl.DateTimeFormatOptions): (day: D
   return (day) => writer.format(new Date(`${day}T12:00:00Z`));
 }
 
-/** `keypadMark` is the phone's own decimal mark, which on iOS can be set apart from its language. */
-export function createFormatter(locale: string, currency: string, keypadMark?: string | null): Formatter {
+/** `keypadMark` and `uses24hourClock` are the phone's own, which can be set apart from its language. */
+export function createFormatter(
+  locale: string,
+  currency: string,
+  keypadMark?: string | null,
+  uses24hourClock?: boolean,
+): Formatter {
   const decimals = currencyDecimals(currency);
   const currencyWriter = (least: number, most: number): Intl.NumberFormat =>
     new Intl.NumberFormat(locale, {
@@ -50,7 +55,13 @@ export function createFormatter(locale: string, currency: string, keypadMark?: s
     });
   const amounts = currencyWriter(decimals, decimals);
   const finePrices = currencyWriter(decimals, 4);
-  const times = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
+  const times = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+    // With `hour12` instead, some engines write midnight as 24:00 and noon as 0:00.
+    ...(uses24hourClock !== undefined && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
+  });
   const decimalMark = (keypadMark ?? new Intl.NumberFormat(locale).format(1.5)).includes(',') ? ',' : '.';
   const number = (text: string): string =>
     text.includes('/') ? exact(text).toFraction(true) : text.replace('.', decimalMark);
