@@ -110,6 +110,54 @@ test('an order is priced from a recipe, quoted, invoiced and paid', async ({ bak
   await expect(baker.part('tile-owed')).toContainText('$20.00');
 });
 
+test('an order with a quote not yet marked accepted is invoiced at the quoted price', async ({ baker }) => {
+  await baker.start();
+  await takeOrder(baker, 'Priya Patel', { Price: '300' });
+  await baker.tap('Create quote');
+  await baker.fill({ Discount: '10', Shipping: '15' });
+  await baker.tap('Save quote');
+  await expect(baker.part('balance-card')).toBeVisible();
+  await baker.tap('Back');
+  await baker.tap('Create invoice');
+  await baker.tap('Accept and invoice');
+  await expect(baker.figure('Balance', 'balance-card')).toHaveText('Balance$285.00');
+
+  await baker.tap('Back');
+  await baker.tap('Edit order');
+  await expect(baker.text(/^INV-0001 stays at \$285.00/)).toBeVisible();
+  await baker.tab('Home');
+  await expect(baker.part('tile-quotes')).toContainText('0 quotes');
+});
+
+test('an order that is billed twice says so until one invoice is void', async ({ baker }) => {
+  const warning = baker.text(/^This order has 2 invoices/);
+  const voidInvoice = async () => {
+    await baker.menu('Void');
+    await baker.tap('Void invoice');
+    await baker.sheetGone();
+    await baker.tap('Back');
+  };
+  await baker.start();
+  await takeOrder(baker, 'Priya Patel', { Price: '300' });
+  await baker.tap('Create invoice');
+  await baker.tap('Save invoice');
+  await voidInvoice();
+  await baker.tap('Create invoice');
+  await baker.tap('Save invoice');
+  await expect(baker.part('balance-card')).toBeVisible();
+  await baker.tap('Back');
+  await baker.tap(/^INV-0001/);
+  await baker.menu('Reopen');
+  await baker.tap('Back');
+  await expect(warning).toBeVisible();
+  await expect(baker.figure('Owed')).toHaveText('Owed$600.00');
+
+  await baker.tap(/^INV-0002/);
+  await voidInvoice();
+  await expect(baker.figure('Owed')).toHaveText('Owed$300.00');
+  await expect(warning).toHaveCount(0);
+});
+
 test('cancelling an order with an open invoice leads to the void choice', async ({ baker }) => {
   await baker.start();
   await takeOrder(baker, 'Priya Patel', { Title: 'Wedding cake', Price: '300', 'Due date': '2027-06-05' });

@@ -164,6 +164,20 @@ test('an order counts its quote’s deposit once, and its documents outlive it',
   expect((await phone.statement(invoiceId))?.owed).toBe(50_00);
 });
 
+test('a quote does not bill an order that already has an invoice', async () => {
+  const phone = await openKitchen();
+  const orderId = await phone.add();
+  const quote = await phone.save('100', { kind: 'quote', orderId });
+  const invoice = await phone.save('120', { orderId });
+  expect(await refusalOf(phone.convert(quote.id))).toBe('order-invoiced');
+  expect((await phone.query('client', CLIENT_ID))?.owed).toBe(120_00);
+
+  await phone.run('cancelDocument', { documentId: invoice.id });
+  const invoiceId = await phone.convert(quote.id);
+  expect(await phone.run('convertQuote', quote.id)).toBe(invoiceId);
+  expect((await phone.query('client', CLIENT_ID))?.owed).toBe(100_00);
+});
+
 test('a draft from an order carries each item’s product, price and cost', async () => {
   const phone = await openKitchen();
   const recipeId = randomUUID();

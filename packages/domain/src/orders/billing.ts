@@ -12,8 +12,9 @@ export function orderTitle({ title, items }: Pick<Order, 'title' | 'items'>): st
   return title || (items[0]?.label ?? 'Order');
 }
 
+/** An item added before the currency changed can have a price with decimals that this one lacks. */
 export function itemAmount({ quantity, unitPrice = '0' }: PricedItem, currency: string): Money {
-  return roundMoney(exact(quantity).mul(unitPrice), currency);
+  return roundMoney(exactMoney(roundMoney(exact(unitPrice), currency)).mul(quantity), currency);
 }
 
 /** The price that an order's items suggest. */
@@ -30,13 +31,17 @@ export interface OrderBill {
   discount: string;
 }
 
-function lineOf({ id, label, quantity, unitPrice = '0', unitCost, recipeId, designId }: OrderItem): LineItem {
-  return { id, description: label, quantity, unitPrice, unitCost, productKey: designId ?? recipeId };
+function lineOf(
+  { id, label, quantity, unitPrice = '0', unitCost, recipeId, designId }: OrderItem,
+  currency: string,
+): LineItem {
+  const each = moneyText(roundMoney(exact(unitPrice), currency));
+  return { id, description: label, quantity, unitPrice: each, unitCost, productKey: designId ?? recipeId };
 }
 
 function chargesFor(order: Order, currency: string): { lines: LineItem[]; discount?: Money } {
   const price = roundMoney(exact(order.price), currency);
-  const lines = order.items.map(lineOf);
+  const lines = order.items.map((item) => lineOf(item, currency));
   const rest = price - itemsTotal(lines, currency);
   const lump = (description: string, amount: Money): LineItem => ({
     id: order.id,
@@ -68,12 +73,20 @@ export function billFor(order: Order, currency: string): OrderBill {
   };
 }
 
+interface Paper {
+  kind: DocumentKind;
+  status: DocumentStatus;
+}
+
+/** An order has one at most, unless two phones each made one or a void one was reopened. */
+export function billingInvoices<Each extends Paper>(documents: readonly Each[]): Each[] {
+  return documents.filter(({ kind, status }) => kind === 'invoice' && status !== 'void');
+}
+
 /** The invoice that bills an order, or else the quote on offer for it. An accepted quote comes before others. */
-export function standingDocument<Paper extends { kind: DocumentKind; status: DocumentStatus }>(
-  documents: readonly Paper[],
-): Paper | undefined {
+export function standingDocument<Each extends Paper>(documents: readonly Each[]): Each | undefined {
   return (
-    documents.find(({ kind, status }) => kind === 'invoice' && status !== 'void') ??
+    billingInvoices(documents)[0] ??
     documents.find(({ status }) => status === 'accepted') ??
     documents.find(({ status }) => status === 'draft' || status === 'sent')
   );

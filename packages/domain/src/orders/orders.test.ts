@@ -6,6 +6,7 @@ import { moveTo } from '../../test/time-zone';
 import { documentTotals } from '../documents/totals';
 import { moneyText } from '../numbers/money';
 import { documentSchema } from '../records/document';
+import { LIMITS } from '../records/fields';
 import type { Order } from '../records/order';
 import { billFor } from './billing';
 import { dayAndTimeOf, instantAt, weeksOfMonth } from './schedule';
@@ -25,7 +26,10 @@ test('a bill is sound, and comes to the order’s price whatever its items come 
     fc.constantFrom('1', '2', '3', '12', '0.5', '1/3', '0.000001'),
     fc.option(fc.nat(9000).map(moneyText), { nil: undefined }),
   );
-  const items = fc.oneof(fc.array(item, { maxLength: 3 }), fc.array(item, { minLength: 79, maxLength: 80 }));
+  const items = fc.oneof(
+    fc.array(item, { maxLength: 3 }),
+    fc.array(item, { minLength: LIMITS.rows - 1, maxLength: LIMITS.rows }),
+  );
   fc.assert(
     fc.property(items, fc.nat(5_000_000), fc.constantFrom('USD', 'JPY'), (rows, coins, currency) => {
       const price = currency === 'JPY' ? coins * 100 : coins;
@@ -36,6 +40,14 @@ test('a bill is sound, and comes to the order’s price whatever its items come 
     }),
     seeded(400),
   );
+});
+
+test('an item priced in cents is billed in whole yen once the currency has changed', () => {
+  const { lines, discount } = billFor(orderOf('4.41', [['7', '0.63']]), 'JPY');
+  expect([lines.map(({ quantity, unitPrice }) => [quantity, unitPrice]), discount]).toEqual([
+    [['7', '1.00']],
+    '3.00',
+  ]);
 });
 
 test.each([

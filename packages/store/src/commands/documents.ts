@@ -1,4 +1,5 @@
 import {
+  billingInvoices,
   checkDeletable,
   checkEdit,
   checkNotConverted,
@@ -13,6 +14,7 @@ import {
   statusAfter,
 } from '@baker/domain';
 import type { CommandContext } from '../context';
+import { order } from '../queries/orders';
 import { refreshFigures } from '../records/figures-cache';
 import { takeNumber } from '../records/numbers';
 import { readRecord } from '../records/read';
@@ -79,11 +81,17 @@ export async function stepDocument(
   await writeStep(context, statement, step);
 }
 
+async function checkNotInvoiced(context: CommandContext, { orderId }: SalesDocument): Promise<void> {
+  const detail = orderId === undefined ? null : await order(context, orderId);
+  if (detail && billingInvoices(detail.documents).length > 0) throw new Refusal('order-invoiced');
+}
+
 /** Answers with the invoice's id. Converting again finds the same invoice. */
 export async function convertQuote(context: CommandContext, quoteId: string): Promise<string> {
   const { business, quote, invoice } = await readSale(context, quoteId);
   if (quote?.document.id !== quoteId) throw new Refusal('document-missing');
   if (!invoice) {
+    await checkNotInvoiced(context, quote.document);
     const number = await takeNumber(context, business, 'invoice');
     const document = invoiceFromQuote(quote, business, number, context.moment);
     await writeRecord(context, 'documents', document, { afresh: true });

@@ -1,4 +1,4 @@
-import { type DocumentKind, STATUS_NAMES, standingDocument } from '@baker/domain';
+import { billingInvoices, type DocumentKind, STATUS_NAMES, standingDocument } from '@baker/domain';
 import type { DocumentRow, OrderDetail } from '@baker/store';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { FigureStrip } from '@/components/Figures';
 import { LinkRow } from '@/components/LinkRow';
 import { Notice } from '@/components/Notice';
+import { confirm } from '@/components/overlays';
 import { toastDone } from '@/components/toast';
 import { dotted } from '@/components/words';
 import { useFormat } from '@/data/business';
@@ -24,12 +25,23 @@ export function BillingCard({ detail }: { detail: OrderDetail }): ReactElement {
   const format = useFormat();
   const { order, documents } = detail;
   const standing = standingDocument(documents);
+  const invoices = billingInvoices(documents);
   const isCancelled = order.stage === 'Cancelled';
 
   const create = (kind: DocumentKind): void =>
     go.navigate('DocumentForm', { id: newId(), kind, orderId: order.id });
-  // A separate invoice would ask again for the deposit that was paid on the quote.
+  // A separate invoice would lose the quoted price and any deposit, and leave the quote open to be billed too.
   const convert = async (quote: DocumentRow): Promise<void> => {
+    if (quote.status !== 'accepted') {
+      const question = {
+        title: `Has ${quote.number} been accepted?`,
+        message: `It becomes an invoice for ${format.money(quote.total)}. To charge something else, edit or decline it first.`,
+        yes: 'Accept and invoice',
+        no: 'Not yet',
+      };
+      if (!(await confirm(question))) return;
+      await run('stepDocument', { id: quote.id, step: 'accept' });
+    }
     go.navigate('Document', { id: await run('convertQuote', quote.id) }, ONCE);
     toastDone(`${quote.number} is now an invoice`);
   };
@@ -50,6 +62,12 @@ export function BillingCard({ detail }: { detail: OrderDetail }): ReactElement {
           onPress={() => go.navigate('Document', { id }, ONCE)}
         />
       ))}
+      {invoices.length > 1 && (
+        <Notice
+          tone="warning"
+          message={`This order has ${invoices.length} invoices, and each counts as owed. If it was billed twice, void one.`}
+        />
+      )}
       {isCancelled && standing && (
         <Notice tone="warning" message={`The order is cancelled, but ${standing.number} still stands.`}>
           <Button
@@ -72,9 +90,7 @@ export function BillingCard({ detail }: { detail: OrderDetail }): ReactElement {
           kind="secondary"
           icon="document-text-outline"
           label="Create invoice"
-          onPress={() =>
-            standing?.status === 'accepted' ? attempt(() => convert(standing)) : create('invoice')
-          }
+          onPress={() => (standing ? attempt(() => convert(standing)) : create('invoice'))}
         />
       )}
     </Card>

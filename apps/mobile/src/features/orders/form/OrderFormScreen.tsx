@@ -1,10 +1,11 @@
-import { field, type Order, orderSchema } from '@baker/domain';
-import type { OrderDraft } from '@baker/store';
+import { field, orderSchema, standingDocument } from '@baker/domain';
+import type { OrderDetail, OrderDraft } from '@baker/store';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
 import { Pair } from '@/components/layout';
+import { Notice } from '@/components/Notice';
 import { ScreenOf } from '@/components/Screen';
 import { useFormat } from '@/data/business';
 import { useEditing, useRead, useRun } from '@/data/store';
@@ -26,11 +27,19 @@ const FULFILMENTS = orderSchema.shape.fulfilment.options.map((value) => ({
   label: FULFILMENT_NAMES[value],
 }));
 
-function OrderEditor({ params, order }: { params: Routes['OrderForm']; order?: Order }): ReactElement {
+function OrderEditor({
+  params,
+  detail,
+}: {
+  params: Routes['OrderForm'];
+  detail: OrderDetail | null;
+}): ReactElement {
   const go = useGo();
   const run = useRun();
   const format = useFormat();
   const today = useToday();
+  const order = detail?.order;
+  const standing = detail && standingDocument(detail.documents);
   const [isNew] = useState(order === undefined);
   const [defaultValues] = useState(() =>
     order
@@ -76,6 +85,12 @@ function OrderEditor({ params, order }: { params: Routes['OrderForm']; order?: O
       <Card title="Items and price">
         <ItemsEntry />
         <PriceEntry />
+        {standing && (
+          <Notice
+            tone="second"
+            message={`${standing.number} stays at ${format.money(standing.total)}. Edit it too, to change what is charged or to whom.`}
+          />
+        )}
       </Card>
       <Card>
         <TextEntry multiline name="notes" label="Notes" hint="Only you see these." />
@@ -87,8 +102,8 @@ function OrderEditor({ params, order }: { params: Routes['OrderForm']; order?: O
 export function OrderFormScreen({ route: { params } }: RouteProps<'OrderForm'>): ReactElement {
   useEditing(params.id);
   return (
-    <ScreenOf title="Edit" query={useRead('order', params.id)}>
-      {(detail) => <OrderEditor params={params} order={detail?.order} />}
+    <ScreenOf title="Order" query={useRead('order', params.id)}>
+      {(detail) => <OrderEditor params={params} detail={detail} />}
     </ScreenOf>
   );
 }
