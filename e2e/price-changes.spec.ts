@@ -61,7 +61,9 @@ test('a new hourly rate shows what moved, and a new usual margin is offered and 
   await expect(baker.part('toast')).toContainText('1 margin changed to 80%.');
   await baker.tap('Dismiss');
 
-  await saveBusiness(baker, { 'Usual margin': '100' });
+  await saveBusiness(baker, { 'Hourly rate': '12', 'Usual margin': '100' });
+  await seeMove(baker, 'Unicorn cake', { Cost: '$16.00 was $26.00' });
+  await baker.tap('Close');
   await expect(baker.text('1 recipe still on 80%')).toBeVisible();
   await baker.tap('Keep them at 80%');
   await baker.tab('Costing');

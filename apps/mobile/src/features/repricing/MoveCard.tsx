@@ -1,6 +1,6 @@
 import type { PriceMove } from '@baker/domain';
 import type { ReactElement } from 'react';
-import type { PressableProps } from 'react-native';
+import { type PressableProps, View } from 'react-native';
 import { FigureBlock } from '@/components/Figures';
 import { Icon, type IconName } from '@/components/Icon';
 import { Row, Stack } from '@/components/layout';
@@ -15,15 +15,16 @@ import { INCOMPLETE, KIND_NAMES, SHORTFALLS } from './price-words';
 interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'onPress'> {
   move: PriceMove;
   /** Shows what a tap does. */
-  icon: IconName;
+  icon?: IconName;
 }
 
 export function MoveCard({ move, icon, ...press }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const status = move.after ? move.shortfall && SHORTFALLS[move.shortfall] : INCOMPLETE;
+  const Frame = press.onPress ? Tappable : View;
   return (
-    <Tappable {...press} testID="price-move" style={styles.card}>
+    <Frame {...press} testID="price-move" style={styles.card}>
       <Row gap="sm">
         <Stack grow gap="none">
           <Text type="strong">{move.name}</Text>
@@ -31,7 +32,7 @@ export function MoveCard({ move, icon, ...press }: Props): ReactElement {
             {KIND_NAMES[move.kind]}
           </Text>
         </Stack>
-        <Icon name={icon} points={space.xl} />
+        {icon && <Icon name={icon} points={space.xl} />}
       </Row>
       {(move.before ?? move.after) && (
         <Row apart top gap="sm">
@@ -55,7 +56,7 @@ export function MoveCard({ move, icon, ...press }: Props): ReactElement {
           </Text>
         </Stack>
       )}
-    </Tappable>
+    </Frame>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { PriceMove } from '@baker/domain';
 import type { MarginOffer } from '@baker/store';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { closeSheet, openSheet } from '@/components/overlays';
+import { closeSheet, openSheet, useOverlays } from '@/components/overlays';
 import { Text } from '@/components/Text';
 import { ListSheet } from './ListSheet';
 import { MarginOfferSheet } from './MarginOfferSheet';
@@ -21,6 +21,12 @@ export interface PriceNews {
 export function PricesMovedSheet({ cause, moves, offer }: PriceNews): ReactElement {
   const open = useOpenProduct();
   const falls = fallsText(moves, 'fell');
+  // The offer is made only once, so it follows however this sheet is closed.
+  const isClosing = useOverlays(({ sheet }) => sheet?.closing);
+  useEffect(() => {
+    if (isClosing && offer) openSheet(<MarginOfferSheet {...offer} />);
+  }, [isClosing, offer]);
+
   return (
     <ListSheet
       title="Prices moved"
@@ -35,16 +41,15 @@ export function PricesMovedSheet({ cause, moves, offer }: PriceNews): ReactEleme
         </>
       }
       items={moves}
-      render={(move) => (
-        <MoveCard move={move} role="button" icon="chevron-forward" onPress={() => open(move)} />
-      )}
-      foot={
+      // An editor opened under the offer would still hold the old margin.
+      render={(move) =>
         offer ? (
-          <Button label="Next: your new margin" onPress={() => openSheet(<MarginOfferSheet {...offer} />)} />
+          <MoveCard move={move} />
         ) : (
-          <Button label="Done" onPress={closeSheet} />
+          <MoveCard move={move} role="button" icon="chevron-forward" onPress={() => open(move)} />
         )
       }
+      foot={<Button label={offer ? 'Next: your new margin' : 'Done'} onPress={closeSheet} />}
     />
   );
 }
