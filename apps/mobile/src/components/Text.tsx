@@ -45,10 +45,10 @@ export function Text({
 const styles = StyleSheet.create({
   ...typeScale,
   // The app's sentences are English, also when they start with an Arabic amount or name.
-  base: { flexShrink: 1, writingDirection: 'ltr' },
+  base: { flexShrink: 1, maxWidth: '100%', writingDirection: 'ltr' },
   figures: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
-  grow: { flexGrow: 1, flexBasis: 0 },
+  grow: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
 });

@@ -33,7 +33,13 @@ export function useRead<Name extends QueryName>(
   ...input: QueryInput<Name>
 ): Loadable<QueryResult<Name>> {
   const store = useStore();
-  return useQuery({ queryKey: [name, ...input], queryFn: () => store.query(name, ...input) });
+  const client = useQueryClient();
+  const queryKey = [name, ...input];
+  const query = useQuery<QueryResult<Name>>({ queryKey, queryFn: () => store.query(name, ...input) });
+  // A screen opened just after a save shares its read with the one before, which still has the old answer.
+  const [openedOnOld] = useState(() => client.getQueryState(queryKey)?.isInvalidated);
+  const isOld = openedOnOld && query.isStale && !query.isFetchedAfterMount;
+  return isOld ? { data: undefined, error: query.error, refetch: query.refetch } : query;
 }
 
 const PAGE = 20;

@@ -1,3 +1,4 @@
+import { field } from '@baker/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -17,6 +18,7 @@ import { SETTINGS_SCREENS } from '@/features/settings';
 import { SHOPPING_SCREENS } from '@/features/shopping';
 import { STOCK_SCREENS } from '@/features/stock';
 import { SYNC_SCREENS } from '@/features/sync';
+import { newId } from '@/platform/ids';
 import { NAVIGATION_THEMES, useScheme } from '@/theme';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -38,6 +40,11 @@ const SCREENS = Object.entries({
   ...SYNC_SCREENS,
 });
 
+/** A garbled id names no record either, and a form could not save under it. */
+function linkedId(id: string): string {
+  return field.id.safeParse(id).data ?? newId();
+}
+
 const LINKING: LinkingOptions<Routes> = {
   prefixes: ['homebaker://'],
   config: {
@@ -46,7 +53,7 @@ const LINKING: LinkingOptions<Routes> = {
       Tabs: {
         screens: { Home: '', Orders: 'orders', Invoices: 'invoices', Costing: 'costing', More: 'more' },
       },
-      ...Object.fromEntries(SCREENS.map(([name, { path }]) => [name, path])),
+      ...Object.fromEntries(SCREENS.map(([name, { path }]) => [name, { path, parse: { id: linkedId } }])),
     },
   },
 };

@@ -52,6 +52,7 @@ const useStyles = themedStyles((palette) => ({
     padding: space.xs,
     borderRadius: radius.pill,
   },
-  tab: { flex: 1, alignItems: 'center', borderRadius: radius.pill },
+  // Longer names get wider tabs, or they would touch the edge of their pill on a narrow phone.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', borderRadius: radius.pill },
   chosen: { backgroundColor: palette.accent },
 }));

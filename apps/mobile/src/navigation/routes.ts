@@ -45,7 +45,10 @@ export type ScreenTable = {
   [Name in keyof Routes]?: {
     screen: ComponentType<RouteProps<Name>>;
     path: string;
-    /** One record has one such screen in the stack: a double tap, or a link back to it, opens no second copy. */
+    /**
+     * One record has one such screen in the stack: a double tap, or a link back to it, opens no second copy.
+     * Open a new record only while `isFocused()`, since each half of a double tap makes an id of its own.
+     */
     onePerRecord?: true;
   };
 };

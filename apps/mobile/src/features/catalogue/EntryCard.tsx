@@ -94,7 +94,7 @@ export function EntryCard({ entry, onPick }: Props<CatalogueEntry>): ReactElemen
 }
 
 const useStyles = themedStyles((palette) => ({
-  offer: { flexGrow: 1, flexBasis: 110 },
+  offer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   button: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -23,7 +23,9 @@ export function CostingScreen({
   const [search, setSearch] = useState('');
   const { list, filter = 'all' } = route.params ?? {};
   const { value, List, form, create } = LISTS.find((choice) => choice.value === list) ?? LISTS[0];
-  const onCreate = (): void => go.navigate(form, { id: newId() });
+  const onCreate = (): void => {
+    if (go.isFocused()) go.navigate(form, { id: newId() });
+  };
   return (
     <Screen fixed title="Costing" tools={<RoundButton filled label={create} icon="add" onPress={onCreate} />}>
       <List

@@ -66,7 +66,7 @@ function Shortcuts(): ReactElement {
         icon="calculator-outline"
         label="Price a recipe"
         detail="See its cost and what to charge"
-        onPress={() => go.navigate('RecipeForm', { id: newId() })}
+        onPress={() => go.isFocused() && go.navigate('RecipeForm', { id: newId() })}
       />
       <LinkRow
         icon="document-text-outline"

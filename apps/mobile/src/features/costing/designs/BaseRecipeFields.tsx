@@ -10,7 +10,7 @@ import { obstacleText } from '@/features/repricing';
 import { PickerEntry } from '@/forms/ChoiceEntry';
 import { BesideField } from '@/forms/Labelled';
 import { NumberEntry } from '@/forms/TextEntry';
-import { useGo } from '@/navigation/routes';
+import { ONCE, useGo } from '@/navigation/routes';
 import { LineCost } from '../editor/LineCost';
 import type { TypedCosting } from '../editor/typed-costing';
 import { useCostView } from '../pricing/LivePricing';
@@ -22,7 +22,11 @@ function BaseGap({ id }: { id: string }): ReactNode {
   if (gap === 'recipe') return <Notice tone="warning" message={`${obstacleText(gap)} Choose another.`} />;
   return (
     <Notice tone="warning" message="The base recipe’s cost is incomplete.">
-      <Button kind="secondary" label="Finish the recipe" onPress={() => go.navigate('RecipeForm', { id })} />
+      <Button
+        kind="secondary"
+        label="Finish the recipe"
+        onPress={() => go.navigate('RecipeForm', { id }, ONCE)}
+      />
     </Notice>
   );
 }

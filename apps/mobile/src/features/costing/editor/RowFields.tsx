@@ -11,7 +11,7 @@ import { obstacleText } from '@/features/repricing';
 import { PickerEntry } from '@/forms/ChoiceEntry';
 import { measureChoices } from '@/forms/measure-choices';
 import { MoneyEntry, QuantityEntry, TextEntry } from '@/forms/TextEntry';
-import { useGo } from '@/navigation/routes';
+import { ONCE, useGo } from '@/navigation/routes';
 import { rowName } from '../pricing/cost-view';
 import { useCostView, useSources } from '../pricing/LivePricing';
 import { PART_NAMES } from '../words';
@@ -36,7 +36,7 @@ function ItemLink({ item }: { item: StockItem }): ReactElement {
   return (
     <Tappable
       accessibilityHint="Opens the stock item"
-      onPress={() => go.navigate('StockForm', { id: item.id })}
+      onPress={() => go.navigate('StockForm', { id: item.id }, ONCE)}
     >
       <Text type="strong">{item.name}</Text>
       <Text figures type="caption" tone="accent">

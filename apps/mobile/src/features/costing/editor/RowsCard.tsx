@@ -66,7 +66,7 @@ export const RowsCard = memo(function RowsCard() {
             kind="secondary"
             icon="add"
             label="New stock item"
-            onPress={() => go.navigate('StockForm', { id: newItemId(), kind: stockKind })}
+            onPress={() => go.isFocused() && go.navigate('StockForm', { id: newItemId(), kind: stockKind })}
           />
         </>
       )}

@@ -145,7 +145,7 @@ export function DocumentFormScreen({ route: { params } }: RouteProps<'DocumentFo
   useEditing(params.id);
   const query = both(useRead('document', params.id), useRead('draftFromOrder', params.orderId));
   return (
-    <ScreenOf title="Edit" query={query}>
+    <ScreenOf title="Opening" query={query}>
       {([detail, fromOrder]) => <DocumentEditor params={params} detail={detail} fromOrder={fromOrder} />}
     </ScreenOf>
   );
