@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import which from 'which';
-import { startApi } from '../../apps/api/test/start-api';
+import { BUILT_COMMAND, startApi } from '../../apps/api/test/start-api';
 import { Baker } from './baker';
 
 function findChromium() {
@@ -16,7 +16,7 @@ export const test = base.extend<{ baker: Baker }, { api: Awaited<ReturnType<type
     // Playwright reads a fixture's needs from this pattern, so it has to be there.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const api = await startApi({ env: { SIGN_IN_TRIES_PER_MINUTE: '1000' } });
+      const api = await startApi({ command: BUILT_COMMAND, env: { SIGN_IN_TRIES_PER_MINUTE: '1000' } });
       await provide(api);
       await api.stop();
     },
