@@ -6,6 +6,7 @@ import { apiAddress } from '@/platform/api-address';
 import { deleteDatabaseFile } from '@/platform/database';
 import { keepDeviceId, readDeviceId } from '@/platform/device-id';
 import { newId } from '@/platform/ids';
+import { deleteLeftovers } from '@/platform/leftovers';
 import { deletePhotoFolder } from '@/platform/photo-folder';
 import { deleteSecret, readSecret, writeSecret } from '@/platform/secrets';
 
@@ -86,6 +87,7 @@ async function finishWiping(): Promise<void> {
   await forget();
   await deleteDatabaseFile(databaseFileName(accountId));
   await deletePhotoFolder(accountId);
+  deleteLeftovers();
   await deleteSecret(WIPING_KEY);
 }
 

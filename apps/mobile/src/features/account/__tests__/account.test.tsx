@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { readDeviceId } from '@/platform/device-id';
 import { photoFolder } from '@/platform/photo-folder';
+import { shareCsv } from '@/platform/share';
 import {
   ACCOUNT,
   addInvoice,
@@ -94,10 +95,14 @@ describe('deleting the account', () => {
   beforeEach(async () => {
     await openBooks();
     await photoFolder(ACCOUNT.id).write('cake', new Uint8Array(1));
+    await shareCsv({ fileName: 'takings.csv', text: 'Corner Café' });
+    for (const library of ['ImagePicker', 'ImageManipulator', 'Print'])
+      disk.set(`file:///cache/${library}`, 'folder');
   });
 
-  test('wipes the database, the photos and the tokens, but only once the server has agreed', async () => {
+  test('wipes the database, the photos, their copies and the tokens, but only once the server has agreed', async () => {
     await launch();
+    const before = traces();
     await tap('More', 'tab');
     await tap(/^Settings/);
     await tap(/^Delete account/);
@@ -105,7 +110,7 @@ describe('deleting the account', () => {
     await tap('Delete my account');
     await tap('Delete for good');
     await see(/^The server cannot be reached. Check your connection.$/);
-    expect(traces()).toHaveLength(4);
+    expect(traces()).toEqual(before);
 
     serve({ 'DELETE /account': () => [200, {}] });
     await tap('Try again');
