@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf } from '@baker/domain';
 import { databaseFileName, openStore } from '@baker/store';
-import { fireEvent, renderAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { App } from '@/App';
 import { useSession } from '@/features/account';
 import { keepDeviceId } from '@/platform/device-id';
@@ -76,11 +76,11 @@ export function see(text) {
 }
 
 export async function tap(name, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name }, PATIENCE)).at(-1));
+  await fireEventAsync.press((await screen.findAllByRole(role, { name }, PATIENCE)).at(-1));
 }
 
 export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 }
 
 export function seeFigure(label, value) {
