@@ -1,5 +1,6 @@
 import { addNewItem, openNew } from './support/costing';
 import { takeOrder } from './support/orders';
+import { addClient } from './support/phones';
 import { openStockItem, startWithSpongeAndUnicorn } from './support/price-changes';
 import { expect, test } from './support/test';
 
@@ -43,6 +44,41 @@ test('a stock item reached again through its recipe has one form, so no old pric
   await baker.tap('Save item');
   await baker.tap('Done');
   await expect(baker.part('stock-card')).toContainText('$3.25');
+});
+
+test('the second half of a double tap on Save does not take the next step of an order or a quote', async ({
+  baker,
+  page,
+}) => {
+  // Looks at the first frame of the next screen, so that the speed of the machine does not matter.
+  const leftUnderThumb = async (name, nextScreen) => {
+    const { x, y, width, height } = await baker.button(name).boundingBox();
+    const spot = { x: x + width - 30, y: y + height / 2 };
+    const found = page.waitForFunction(
+      ([{ x, y }, testId]) => {
+        if (!document.querySelector(`[data-testid=${testId}]`)?.checkVisibility()) return false;
+        const under = document.elementFromPoint(x, y);
+        return under.closest('[role=button]')?.getAttribute('aria-label') ?? 'nothing';
+      },
+      [spot, nextScreen],
+    );
+    await baker.tap(name);
+    return (await found).jsonValue();
+  };
+  await baker.start();
+  await addClient(baker, 'Tom Reid');
+  await baker.tab('Orders');
+  await baker.tap('New order');
+  await baker.pick('Client', 'Tom Reid');
+  await baker.fill({ Price: '20' });
+  expect(await leftUnderThumb('Save order', 'stage-card')).toBe('nothing');
+  await baker.tap('Edit order');
+  expect(await leftUnderThumb('Save order', 'stage-card')).toBe('nothing');
+
+  await baker.tap('Create quote');
+  await baker.tap('Save quote');
+  await baker.menu('Edit');
+  expect(await leftUnderThumb('Save quote', 'balance-card')).toBe('nothing');
 });
 
 test('a link with a garbled id finds nothing, and its form still saves', async ({ baker, page }) => {

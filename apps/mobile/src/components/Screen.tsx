@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { FormScroll } from './FormScroll';
 import { Row, Stack } from './layout';
 import { dataOf, type Loadable, NotLoaded } from './Loaded';
 import { OfflineNotice } from './OfflineNotice';
+import { TapShield } from './TapShield';
 import { Titles } from './Titles';
 
 interface Props {
@@ -33,6 +34,11 @@ export const ScreenNoticesContext = createContext<ReactNode>(null);
 export function useBottomClearance(): number {
   const underTabs = use(BottomTabBarHeightContext) !== undefined;
   return useSafeAreaInsets().bottom + space.lg + (underTabs ? size.tabBar + space.md : 0);
+}
+
+/** Every screen's main action is in one place, so a double tap on Save would also press the next screen's. */
+function ArrivalShield(): ReactNode {
+  return useIsFocused() && <TapShield />;
 }
 
 export function Screen(props: Props): ReactElement {
@@ -68,6 +74,7 @@ export function Screen(props: Props): ReactElement {
           {notice}
           <Row gap="xs" style={styles.pill}>
             {actions}
+            {isPushed && <ArrivalShield />}
           </Row>
         </Stack>
       ) : null}
