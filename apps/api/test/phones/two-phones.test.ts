@@ -33,8 +33,12 @@ test('one quote converted on both phones is one invoice, with the payments of bo
   for (const phone of [first, second]) await pay(phone, await phone.run('convertQuote', quoteId), 20_00);
   await syncBoth();
 
-  expect(await second.query('openInvoices', {})).toMatchObject([{ owed: 50_00 }]);
+  const invoices = await second.query('openInvoices', {});
+  expect(invoices).toMatchObject([{ owed: 50_00 }]);
   expect(booksOf(first)).toEqual(booksOf(second));
+
+  await second.run('restoreConflict', (await second.query('syncProblems')).conflicts[0].id);
+  expect(await second.query('openInvoices', {})).toMatchObject([{ number: invoices[0].number }]);
 });
 
 test('the later edit stands, the other can be read on both phones, and restoring it settles the conflict', async () => {

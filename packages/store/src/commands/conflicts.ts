@@ -10,12 +10,18 @@ export function dismissConflict(context: CommandContext, id: string): Promise<vo
   return writeTombstone(context, 'conflicts', id);
 }
 
-/** Saves the losing version, whole, in place of the one that stands. */
+/** Saves the losing version in place of the one that stands. */
 export async function restoreConflict(context: CommandContext, id: string): Promise<void> {
   const conflict = await readRecord(context, 'conflicts', id);
   if (!conflict || conflict.deletedAt !== undefined) throw new Refusal('conflict-missing');
   if (!(conflict.recordType in RECORD_SCHEMAS)) throw new Refusal('newer-record');
   const losing = { type: conflict.recordType, record: fieldsOf(conflict.losing) } as TypedRecord;
+  if (losing.type === 'documents') {
+    // Two phones that convert one quote each give its invoice a number, and the one that stands never changes.
+    const { number, series, sequence } =
+      (await readRecord(context, 'documents', conflict.recordId)) ?? losing.record;
+    losing.record = { ...losing.record, number, series, sequence };
+  }
   await withFreshCaches(context, [losing], () =>
     writeRecord(context, losing.type, losing.record, { afresh: true }),
   );

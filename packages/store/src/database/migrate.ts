@@ -3,12 +3,13 @@ import type { Database } from './driver';
 import { MIGRATIONS } from './migrations';
 
 const SETTINGS = [
+  // Fewer, larger reads and writes, which a browser's storage needs most. An old file keeps its size.
+  'page_size = 16384',
   'journal_mode = wal',
   'synchronous = full',
   'temp_store = memory',
-  // Ids are random, so each page of a first sync touches most of every index. Both are 16 MB.
+  // Ids are random, so each page of a first sync touches most of every index.
   'cache_size = -16000',
-  'wal_autocheckpoint = 4000',
 ];
 
 export class NewerDatabaseError extends Error {

@@ -4,6 +4,9 @@ import type { Store } from '../store';
 import { applyPage, offerEverythingAgain } from './inbox';
 import { nextOutgoing, settleOutgoing } from './outbox';
 
+// A commit rewrites much of each index, since ids are random, so a long pull commits ever more pages at once.
+const MOST_PAGES_A_COMMIT = 8;
+
 export type RecordsApi = Pick<SignedInApi, 'pull' | 'push' | 'adoptSeries'>;
 
 export interface PullProgress {
@@ -24,7 +27,21 @@ async function pushAll(store: Store, api: RecordsApi): Promise<void> {
   }
 }
 
-/** Answers with the last page. */
+function sizeOf({ records }: PullAnswer): number {
+  return Object.values(records).reduce((sum, list) => sum + list.length, 0);
+}
+
+/** The next pages, up to the end of the pull. */
+async function pullPages(
+  api: RecordsApi,
+  since: number,
+  count: number,
+): Promise<[PullAnswer, ...PullAnswer[]]> {
+  const page = await api.pull(since);
+  return count > 1 && page.hasMore ? [page, ...(await pullPages(api, page.until, count - 1))] : [page];
+}
+
+/** Answers with the last page, or with the one that says that the server has been restored. */
 async function pullAll(
   store: Store,
   api: RecordsApi,
@@ -33,26 +50,33 @@ async function pullAll(
   const { since } = await store.transact(({ db }) =>
     db.selectFrom('syncCursor').select('since').executeTakeFirstOrThrow(),
   );
-  let page = await api.pull(since);
-  store.noteServerTime(page.serverTime);
+  let pages = await pullPages(api, since, 1);
+  const [{ serverTime, total }] = pages;
+  store.noteServerTime(serverTime);
 
-  const { total } = page;
   let pulled = 0;
-  const keep = async (arrived: PullAnswer): Promise<void> => {
-    const count = Object.values(arrived.records).reduce((sum, list) => sum + list.length, 0);
+  const keep = async (arrived: PullAnswer[]): Promise<void> => {
+    const count = arrived.reduce((sum, page) => sum + sizeOf(page), 0);
     if (count === 0) return;
-    await store.transact((context) => applyPage(context, arrived));
+    await store.transact(async (context) => {
+      for (const page of arrived) await applyPage(context, page);
+    });
     pulled += count;
     onPage({ pulled, total });
   };
-  while (page.hasMore && !page.restored) {
-    // The next page travels while this one is stored. Both settle first, so that neither outlives the sync.
-    const steps: [Promise<PullAnswer>, Promise<void>] = [api.pull(page.until), keep(page)];
+  for (let commits = 1; ; commits += 1) {
+    const restored = pages.find((page) => page.restored);
+    if (restored) return restored;
+    const last = pages.at(-1) as PullAnswer;
+    if (!last.hasMore) return keep(pages).then(() => last);
+    // The next pages travel while these are stored. Both settle first, so that neither outlives the sync.
+    const steps = [
+      pullPages(api, last.until, Math.min(Math.ceil(commits / 3), MOST_PAGES_A_COMMIT)),
+      keep(pages),
+    ] as const;
     await Promise.allSettled(steps);
-    [page] = await Promise.all(steps);
+    [pages] = await Promise.all(steps);
   }
-  if (!page.restored) await keep(page);
-  return page;
 }
 
 /** Run one at a time. No pull starts while a push is unanswered, so the cursor never passes the winner of a lost one. */
