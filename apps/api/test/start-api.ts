@@ -82,5 +82,3 @@ export async function startApi(options: { port?: number; env?: Environment; comm
     },
   };
 }
-
-export type RunningApi = Awaited<ReturnType<typeof startApi>>;

@@ -50,3 +50,9 @@ export function periodAround(day: Day, length: PeriodLength): DayRange {
 export function periodBefore(day: Day, length: PeriodLength): DayRange {
   return periodAround(plusDays(periodAround(day, length).from, -1), length);
 }
+
+/** `weekStartsOn` is 0 for Sunday. */
+export function weekAround(day: Day, weekStartsOn: number): DayRange {
+  const from = plusDays(day, -((noonOf(day).getDay() - weekStartsOn + 7) % 7));
+  return { from, to: plusDays(from, 6) };
+}

@@ -1,8 +1,4 @@
-import { COSTING_REFUSALS } from './costing/refusals';
 import { type Money, moneyText } from './numbers/money';
-import { ORDER_REFUSALS } from './orders/refusals';
-import { REPRICING_REFUSALS } from './repricing/refusals';
-import { STOCK_REFUSALS } from './stock/refusals';
 
 const MESSAGES = {
   'not-positive': () => 'Enter an amount above 0.',
@@ -37,10 +33,18 @@ const MESSAGES = {
   'same-prefix': () => 'Quotes and invoices need different prefixes.',
   'conflict-missing': () => 'That conflict has already been settled.',
   'newer-record': () => 'A newer version of this app saved that. Update the app first.',
-  ...COSTING_REFUSALS,
-  ...ORDER_REFUSALS,
-  ...REPRICING_REFUSALS,
-  ...STOCK_REFUSALS,
+  'order-missing': () => 'That order has been deleted.',
+  'order-invoiced': () => 'Its order already has an invoice. Void or delete that one first.',
+  'no-such-move': () => 'The order cannot go that way from its stage.',
+  'barcode-taken': () => 'Another stock item has this barcode.',
+  'pack-needed': () => 'Enter the pack size in a unit like the one that the item is now kept in.',
+  'count-needed': () => 'What is on hand does not convert to the new unit. Count it and enter the amount.',
+  'grams-each-needed': () =>
+    'Recipes or designs measure this item another way. Fill in Grams each, or keep its unit.',
+  'cup-weight-needed': () =>
+    'Recipes or designs measure this item another way. Fill in Grams per US cup, or keep its unit.',
+  'stock-item-deleted': () => 'That stock item has been deleted.',
+  'stock-unit-unknown': () => 'This item is no longer measured that way. Choose another unit.',
 } as const satisfies Record<string, (amount: string) => string>;
 export type RefusalCode = keyof typeof MESSAGES;
 

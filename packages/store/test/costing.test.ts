@@ -1,25 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { FLOUR, flourRecipe } from './flour';
 import { openBakery, refusalOf } from './phone';
 
-const FLOUR = {
-  id: randomUUID(),
-  name: 'Flour',
-  kind: 'ingredient',
-  unit: 'g',
-  packSize: '1000',
-  packPrice: '2.00',
-};
 const DELETED = { deletedAt: '2027-03-15T00:00:00.000Z' };
-
-function recipeOf(name, changes = {}) {
-  const ingredients = [{ id: randomUUID(), stockItemId: FLOUR.id, quantity: '500' }];
-  return { id: randomUUID(), name, servings: 10, overhead: '0', marginPct: '50', ingredients, ...changes };
-}
 
 async function withDesign(flour = FLOUR) {
   const phone = await openBakery();
-  const sponge = recipeOf('Sponge', { marginPct: '400', ownPrice: '99.00' });
+  const sponge = flourRecipe('Sponge', { marginPct: '400', ownPrice: '99.00' });
   const design = {
     id: randomUUID(),
     name: 'Unicorn',
@@ -90,7 +78,7 @@ test('a gap is filled once, and a figure that is already set is left alone', asy
   for (const value of ['18.00', '7.00']) await phone.run('fillGap', { gap: 'hourlyRate', value });
   expect(await pricing()).toMatchObject({ cost: 17_00 });
   await phone.arrive('stockItems', { ...FLOUR, ...DELETED });
-  expect(await refusalOf(phone.run('fillGap', { ...packPrice, value: '1' }))).toBe('costed-item-missing');
+  expect(await refusalOf(phone.run('fillGap', { ...packPrice, value: '1' }))).toBe('stock-item-deleted');
 });
 
 test('a filter fills its page from far down the list', async () => {
@@ -101,7 +89,7 @@ test('a filter fills its page from far down the list', async () => {
       ownPrice: count % 20 === 19 ? '1.49' : '1.50',
       labourMinutes: count === 55 ? '5' : undefined,
     };
-    await phone.run('saveRecipe', recipeOf(`Bake ${count}`, changes));
+    await phone.run('saveRecipe', flourRecipe(`Bake ${count}`, changes));
   }
   const names = async (wanted) => (await phone.query('recipes', wanted)).map(({ recipe }) => recipe.name);
   expect(await names({ only: 'belowMargin', limit: 2 })).toEqual(['Bake 19', 'Bake 39']);

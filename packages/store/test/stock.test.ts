@@ -1,25 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { FLOUR as PLAIN_FLOUR, flourRecipe } from './flour';
 import { openBakery, openPhone, temporaryPath } from './phone';
 
-const FLOUR = {
-  id: randomUUID(),
-  name: 'Flour',
-  kind: 'ingredient',
-  unit: 'g',
-  packSize: '1000',
-  packPrice: '2.00',
-  lowThreshold: '250',
-} as const;
+const FLOUR = { ...PLAIN_FLOUR, lowThreshold: '250' };
 
-function recipeOf(name: string) {
-  const ingredients = [{ id: randomUUID(), stockItemId: FLOUR.id, quantity: '500' }];
-  return { id: randomUUID(), name, servings: 10, overhead: '0', marginPct: '50', ingredients };
+async function lowOnHome(phone) {
+  return (await phone.query('dashboard', '2027-03-15')).lowStock;
 }
 
 async function withSponge() {
   const phone = await openBakery();
-  const sponge = recipeOf('Sponge');
+  const sponge = flourRecipe('Sponge');
   await phone.run('saveStockItem', { item: FLOUR, onHand: '200' });
   await phone.run('saveRecipe', sponge);
   return { phone, sponge, pricing: async () => (await phone.query('recipes'))[0].pricing };
@@ -44,7 +35,7 @@ test('what is on hand outlasts an edit, and is low at or under the threshold', a
     await phone.run('saveStockItem', { item: { ...FLOUR, ...change }, onHand });
     const [level] = await phone.query('stockLevels');
     expect(await phone.query('stockLevel', FLOUR.id)).toEqual(level);
-    return [level.onHand, level.low, await phone.query('lowStockCount')];
+    return [level.onHand, level.low, await lowOnHome(phone)];
   };
   expect(await after({ name: 'Plain flour' })).toEqual(['200', true, 1]);
   expect(await after({ lowThreshold: '199' })).toEqual(['200', false, 0]);
@@ -71,7 +62,7 @@ test('a new count stands even when the clock has been put back', async () => {
 
 test('an item that recipes use is not deleted, and they are named', async () => {
   const { phone, sponge } = await withSponge();
-  const buns = recipeOf('Buns');
+  const buns = flourRecipe('Buns');
   await phone.run('saveRecipe', buns);
   expect(await phone.run('deleteStockItem', FLOUR.id)).toEqual({ usedIn: ['Buns', 'Sponge'] });
   expect(await phone.query('stockItems')).toEqual([FLOUR]);
@@ -79,5 +70,5 @@ test('an item that recipes use is not deleted, and they are named', async () => 
   await phone.run('deleteRecipe', buns.id);
   await phone.run('saveRecipe', { ...sponge, ingredients: [] });
   expect(await phone.run('deleteStockItem', FLOUR.id)).toEqual({ usedIn: [] });
-  expect([await phone.query('stockLevels'), await phone.query('lowStockCount')]).toEqual([[], 0]);
+  expect([await phone.query('stockLevels'), await lowOnHome(phone)]).toEqual([[], 0]);
 });

@@ -60,7 +60,7 @@ export function rowCost({ quantity, unit, item, unitCost }: CostRow): Cost {
   return isGap(used) ? used : used.mul(item.packPrice).div(item.packSize);
 }
 
-export function labourCost({ labourMinutes = '0', hourlyRate }: Labour): Cost {
+function labourCost({ labourMinutes = '0', hourlyRate }: Labour): Cost {
   if (exact(labourMinutes).equals(0)) return exact(0);
   return hourlyRate === undefined ? 'hourlyRate' : exact(labourMinutes).div(60).mul(hourlyRate);
 }

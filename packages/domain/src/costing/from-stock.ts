@@ -1,7 +1,7 @@
 import type { Business } from '../records/business';
 import type { Design, Recipe } from '../records/recipe';
 import type { StockItem } from '../records/stock';
-import type { CostRow, RecipeInputs } from './cost';
+import type { CostRow, DesignInputs, RecipeInputs } from './cost';
 import { type DesignPricing, priceDesign, priceRecipe, type RecipePricing } from './pricing';
 
 /** The stock items that are not deleted, by id. */
@@ -25,6 +25,22 @@ export function recipeInputs(
   return { ...recipe, ingredients: recipe.ingredients.map((row) => withItem(row, stock)), hourlyRate };
 }
 
+/** `base` is the recipe that the design names, unless that is deleted or has not arrived. */
+export function designInputs(
+  design: Omit<Design, 'id' | 'name'>,
+  base: Recipe | undefined,
+  stock: Stock,
+  rates: Rates,
+): DesignInputs | 'recipe' {
+  if (design.baseRecipeId !== undefined && !base) return 'recipe';
+  return {
+    ...design,
+    components: design.components.map((row) => withItem(row, stock)),
+    base: base && recipeInputs(base, stock, rates),
+    hourlyRate: rates.hourlyRate,
+  };
+}
+
 /** Prices a recipe from today's stock prices and the business's hourly rate. */
 export function priceFromStock(
   recipe: Omit<Recipe, 'id' | 'name'>,
@@ -34,21 +50,12 @@ export function priceFromStock(
   return priceRecipe({ ...recipe, ...recipeInputs(recipe, stock, rates) }, rates.currency);
 }
 
-/** Likewise for a design. `base` is the recipe that it names, unless that is deleted or has not arrived. */
 export function priceDesignFromStock(
   design: Omit<Design, 'id' | 'name'>,
   base: Recipe | undefined,
   stock: Stock,
   rates: Rates,
 ): DesignPricing {
-  if (design.baseRecipeId !== undefined && !base) return 'recipe';
-  return priceDesign(
-    {
-      ...design,
-      components: design.components.map((row) => withItem(row, stock)),
-      base: base && recipeInputs(base, stock, rates),
-      hourlyRate: rates.hourlyRate,
-    },
-    rates.currency,
-  );
+  const inputs = designInputs(design, base, stock, rates);
+  return inputs === 'recipe' ? inputs : priceDesign({ ...design, ...inputs }, rates.currency);
 }

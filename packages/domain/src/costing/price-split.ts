@@ -1,5 +1,5 @@
 import { currencyDecimals } from '../numbers/currency';
-import { type Exact, exact, fixedText, roundScaled } from '../numbers/exact';
+import { type Exact, exact, fixedText, percentText, roundScaled } from '../numbers/exact';
 import { type Money, roundMoney, sumMoney } from '../numbers/money';
 import { COMPONENT_CATEGORIES } from '../records/recipe';
 import { type CostLine, type CostPart, isGap, totalCost } from './cost';
@@ -52,5 +52,5 @@ export function partShares(
 
 /** One row's percentage of the whole cost. */
 export function shareOfCost(cost: Exact, total: Exact): string | undefined {
-  return total.equals(0) ? undefined : fixedText(cost.mul(100).div(total), 1);
+  return total.equals(0) ? undefined : percentText(cost, total);
 }

@@ -1,4 +1,4 @@
-import { type Exact, exact, fixedText, percentOf } from '../numbers/exact';
+import { type Exact, exact, fixedText, percentOf, percentText } from '../numbers/exact';
 import { exactMoney, MAX_MONEY, type Money, roundMoney } from '../numbers/money';
 import {
   type Cost,
@@ -51,7 +51,7 @@ function priceOf(exactCost: Exact, { marginPct, ownPrice }: PriceChoice, currenc
     sellPrice,
     charged,
     profit,
-    profitSharePct: charged === 0 ? null : fixedText(exact(profit).div(charged).mul(100), 1),
+    profitSharePct: charged === 0 ? null : percentText(exact(profit), charged),
     ownMarginPct: hasOwnMargin ? fixedText(exactMoney(charged).div(exactCost).sub(1).mul(100), 1) : null,
     belowMargin: charged < sellPrice,
   };

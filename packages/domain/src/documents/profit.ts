@@ -1,4 +1,4 @@
-import { exact, fixedText } from '../numbers/exact';
+import { exact, percentText } from '../numbers/exact';
 import { exactMoney, MAX_MONEY, type Money, roundMoney, sumMoney } from '../numbers/money';
 import type { LineItem } from '../records/document';
 import { Refusal } from '../refusal';
@@ -42,7 +42,7 @@ export function documentProfit(
     sales,
     cost,
     profit,
-    sharePct: sales === 0 ? undefined : fixedText(exact(profit).mul(100).div(sales), 1),
+    sharePct: sales === 0 ? undefined : percentText(exact(profit), sales),
     uncosted: lines.flatMap(({ unitCost }, position) => (unitCost === undefined ? [position] : [])),
     belowCost: costed.filter((line) => discounted(line.amount) < line.cost).map(({ position }) => position),
   };

@@ -1,4 +1,4 @@
-import { exact, fixedText } from '../numbers/exact';
+import { exact, percentText } from '../numbers/exact';
 import type { Money } from '../numbers/money';
 
 /**
@@ -7,5 +7,5 @@ import type { Money } from '../numbers/money';
  */
 export function collectionRate(received: Money, invoiced: Money): string | undefined {
   if (invoiced === 0) return undefined;
-  return fixedText(exact(received).mul(100).div(invoiced), 1).replace(/\.0$/, '');
+  return percentText(exact(received), invoiced).replace(/\.0$/, '');
 }

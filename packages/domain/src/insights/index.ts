@@ -2,4 +2,3 @@ export * from './axis';
 export * from './collection';
 export * from './products';
 export * from './trend';
-export * from './week';

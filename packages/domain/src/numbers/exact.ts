@@ -27,3 +27,13 @@ export function fixedText(value: Exact, decimals: number): string {
   const point = digits.length - decimals;
   return `${scaled < 0n ? '-' : ''}${digits.slice(0, point)}${decimals > 0 ? '.' : ''}${digits.slice(point)}`;
 }
+
+/** Like `fixedText`, without trailing zeros. */
+export function trimmedText(value: Exact, mostDecimals: number): string {
+  return exact(fixedText(value, mostDecimals)).toString();
+}
+
+/** A part as a percentage of its whole, to 1 decimal. */
+export function percentText(part: Exact, whole: Exact | number): string {
+  return fixedText(part.mul(100).div(whole), 1);
+}

@@ -2,7 +2,16 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
-import { type Day, dayOf, type DayRange, daysBetween, noonOf, periodAround, plusDays } from '../day';
+import {
+  type Day,
+  dayOf,
+  type DayRange,
+  daysBetween,
+  noonOf,
+  periodAround,
+  plusDays,
+  weekAround,
+} from '../day';
 
 const ACTIVE_DAYS = 90;
 const UPCOMING_DAYS = 7;
@@ -40,7 +49,7 @@ export function upcomingDays(today: Day): DayRange {
 /** The whole weeks that cover a day's month. `weekStartsOn` is 0 for Sunday. */
 export function weeksOfMonth(day: Day, weekStartsOn: number): Day[][] {
   const { from, to } = periodAround(day, 'month');
-  const first = plusDays(from, -((noonOf(from).getDay() - weekStartsOn + WEEK.length) % WEEK.length));
+  const first = weekAround(from, weekStartsOn).from;
   return Array.from({ length: Math.floor(daysBetween(first, to) / WEEK.length) + 1 }, (_week, row) =>
     WEEK.map((column) => plusDays(first, row * WEEK.length + column)),
   );

@@ -1,5 +1,5 @@
 import { type Cost, designCost, type Gap, recipeCost, rowCost } from '../costing/cost';
-import { type Rates, recipeInputs, type Stock, withItem } from '../costing/from-stock';
+import { designInputs, type Rates, recipeInputs, type Stock, withItem } from '../costing/from-stock';
 import { type DesignPricing, type Price, priceBatch } from '../costing/pricing';
 import type { Design, Recipe } from '../records/recipe';
 
@@ -7,6 +7,7 @@ import type { Design, Recipe } from '../records/recipe';
 export type Product = Recipe | Design;
 export type ProductKind = 'recipe' | 'design';
 
+/** All that some recipes and designs take their cost from. Price them from a changed copy to see what would move. */
 export interface CostSources {
   rates: Rates;
   stock: Stock;
@@ -34,14 +35,8 @@ function baseOf(product: Product, { baseRecipes }: CostSources): Recipe | undefi
 export function productCost(product: Product, sources: CostSources): Cost {
   const { stock, rates } = sources;
   if (isRecipe(product)) return recipeCost(recipeInputs(product, stock, rates));
-  const base = baseOf(product, sources);
-  if (product.baseRecipeId !== undefined && !base) return 'recipe';
-  return designCost({
-    ...product,
-    components: product.components.map((row) => withItem(row, stock)),
-    base: base && recipeInputs(base, stock, rates),
-    hourlyRate: rates.hourlyRate,
-  });
+  const inputs = designInputs(product, baseOf(product, sources), stock, rates);
+  return inputs === 'recipe' ? inputs : designCost(inputs);
 }
 
 export function productPrice(product: Product, sources: CostSources): DesignPricing {

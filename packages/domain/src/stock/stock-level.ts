@@ -1,5 +1,5 @@
 import { convert, type Measure, MEASURES, measuresLike, type StockUnit } from '../costing/units';
-import { type Exact, exact, fixedText } from '../numbers/exact';
+import { type Exact, exact, trimmedText } from '../numbers/exact';
 import type { StockItem, StockMove } from '../records/stock';
 
 type Measured = Pick<StockItem, 'unit' | 'gramsPerCup' | 'gramsEach'>;
@@ -13,7 +13,7 @@ export interface StockAmount {
 /** Exact wherever a record can hold that, and otherwise to six decimals. */
 export function quantityText(value: Exact): string {
   const isShortDecimal = value.mul(1_000_000).d === 1n;
-  return !isShortDecimal && value.d < 10_000n ? value.toFraction() : exact(fixedText(value, 6)).toString();
+  return !isShortDecimal && value.d < 10_000n ? value.toFraction() : trimmedText(value, 6);
 }
 
 function inItemUnit(quantity: string, unit: Measure | undefined, item?: Measured): Exact | undefined {
@@ -62,7 +62,7 @@ export function isLowSince(instant: string, item: StockItem, moves: readonly Sto
 /** A level in another unit, to the six decimals that a quantity has. Undefined between weight, volume and count. */
 export function levelIn(level: string, from: StockUnit, to: StockUnit): string | undefined {
   const converted = convert(exact(level), from, to, {});
-  return typeof converted === 'string' ? undefined : exact(fixedText(converted, 6)).toString();
+  return typeof converted === 'string' ? undefined : trimmedText(converted, 6);
 }
 
 /** What an item can be added and used in: cups of flour too, once its cup has been weighed. */
@@ -85,7 +85,7 @@ export function adjustmentAmount(
   const signed = way === 'use' ? `-${quantity}` : quantity;
   if (measuresLike(item.unit).includes(unit)) return { quantity: signed, unit };
   const converted = inItemUnit(signed, unit, item);
-  return converted && { quantity: exact(fixedText(converted, 6)).toString(), unit: item.unit };
+  return converted && { quantity: trimmedText(converted, 6), unit: item.unit };
 }
 
 /** What an adjustment would leave, for showing before it is saved. */

@@ -4,6 +4,7 @@ import type { PrintPhotos } from '../photos';
 import { safeFileStem } from './file-name';
 import { type Content, html } from './html';
 import { paperStyles } from './paper-styles';
+import { SCREEN_STYLES } from './screen-styles';
 import { STYLES } from './styles';
 
 export interface PageSettings {
@@ -33,7 +34,7 @@ export function printable(name: string, body: Content, { format, paper, today }:
         <meta name="color-scheme" content="only light" />
         <meta name="format-detection" content="telephone=no, date=no, address=no, email=no" />
         <title>${stem}</title>
-        ${STYLES} ${paperStyles(paper, stem)}
+        ${STYLES} ${SCREEN_STYLES} ${paperStyles(paper, stem)}
       </head>
       <body>
         <main aria-label="${stem}">

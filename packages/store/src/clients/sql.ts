@@ -1,7 +1,10 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { QueryContext } from '../context';
+import type { Tables } from '../database/tables';
 import { CLIENT_ID, IS_ORDER } from '../orders/sql';
+import { contains } from '../records/search-key';
 
-// These speak of a row of `records` that is a client, named `client`.
+// The conditions speak of a row of `records` that is a client, named `client`.
 export const HAS_DOCUMENTS = sql<0 | 1>`exists (select 1 from documentFigures where clientId = client.id)`;
 // The + keeps the column's type out of the comparison, which could not use the index otherwise.
 export const HAS_ORDERS = sql<
@@ -11,3 +14,16 @@ export const HAS_ORDERS = sql<
 export const IS_LISTED = sql<boolean>`client.deletedAt is null`;
 /** Deleting and archiving write the same mark. What tells them apart is whether anything still names the client. */
 export const IS_ARCHIVED = sql<boolean>`(client.deletedAt is not null and (${HAS_DOCUMENTS} or ${HAS_ORDERS}))`;
+
+/** The ids of the clients, archived ones too, whose name has this text in it. */
+export function clientsNamed(
+  { db }: QueryContext,
+  search: string,
+): SelectQueryBuilder<Tables, 'records', { id: string }> {
+  return db
+    .selectFrom('records')
+    .select('id')
+    .where('type', '=', 'clients')
+    .where('nameKey', 'is not', null)
+    .where(contains('nameKey', search));
+}

@@ -1,7 +1,7 @@
 import { RECORD_SCHEMAS, Refusal } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { withFreshCaches } from '../records/caches';
-import { readRecord } from '../records/read';
+import { readLiveRecord } from '../records/read';
 import { fieldsOf, type TypedRecord } from '../records/row';
 import { writeRecord, writeTombstone } from '../records/write';
 
@@ -12,8 +12,8 @@ export function dismissConflict(context: CommandContext, id: string): Promise<vo
 
 /** Saves the losing version in place of the one that stands. */
 export async function restoreConflict(context: CommandContext, id: string): Promise<void> {
-  const conflict = await readRecord(context, 'conflicts', id);
-  if (!conflict || conflict.deletedAt !== undefined) throw new Refusal('conflict-missing');
+  const conflict = await readLiveRecord(context, 'conflicts', id);
+  if (!conflict) throw new Refusal('conflict-missing');
   if (!(conflict.recordType in RECORD_SCHEMAS)) throw new Refusal('newer-record');
   const losing = { type: conflict.recordType, record: fieldsOf(conflict.losing) } as TypedRecord;
   if (losing.type === 'documents') {
@@ -28,6 +28,6 @@ export async function restoreConflict(context: CommandContext, id: string): Prom
   await dismissConflict(context, id);
 }
 
-export async function retryRefused({ db }: CommandContext, _: undefined): Promise<void> {
+export async function retryRefused({ db }: CommandContext): Promise<void> {
   await db.deleteFrom('refusedWrites').execute();
 }

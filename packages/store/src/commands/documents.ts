@@ -10,10 +10,10 @@ import {
   type Money,
   Refusal,
   type SalesDocument,
-  type Statement,
   statusAfter,
 } from '@baker/domain';
 import type { CommandContext } from '../context';
+import { writeDocument, writeStep } from '../documents/write';
 import { order } from '../queries/orders';
 import { refreshFigures } from '../records/figures-cache';
 import { takeNumber } from '../records/numbers';
@@ -35,19 +35,6 @@ export interface DocumentSave {
   agreedToRefund?: Money;
   /** The form opened on this document, so saving brings it back if another phone has deleted it since. */
   isEdit?: boolean;
-}
-
-async function writeDocument(context: CommandContext, document: SalesDocument): Promise<void> {
-  await writeRecord(context, 'documents', { ...document, deletedAt: undefined });
-  await refreshFigures(context, document.id);
-}
-
-export function writeStep(
-  context: CommandContext,
-  { document }: Statement,
-  step: DocumentStep,
-): Promise<void> {
-  return writeDocument(context, { ...document, status: statusAfter(document, step) });
 }
 
 export async function saveDocument(

@@ -3,7 +3,7 @@ export * from './business';
 export * from './clients';
 export * from './conflicts';
 export * from './designs';
-export { convertQuote, deleteDocument, saveDocument, stepDocument } from './documents';
+export * from './documents';
 export * from './orders';
 export * from './payments';
 export * from './recipes';

@@ -1,6 +1,6 @@
 import { type Order, orderAfter, Refusal, type Stage, type StageMove } from '@baker/domain';
 import type { CommandContext } from '../context';
-import { readRecord } from '../records/read';
+import { readLiveRecord, readRecord } from '../records/read';
 import { writeRecord, writeTombstone } from '../records/write';
 
 /** What the form owns. The stage is not in it, so saving cannot reset it. */
@@ -25,8 +25,8 @@ export async function moveOrder(
   context: CommandContext,
   { id, from, move }: { id: string; from: Stage; move: StageMove },
 ): Promise<Stage> {
-  const order = await readRecord(context, 'orders', id);
-  if (!order || order.deletedAt !== undefined) throw new Refusal('order-missing');
+  const order = await readLiveRecord(context, 'orders', id);
+  if (!order) throw new Refusal('order-missing');
   if (order.stage !== from) return order.stage;
   const moved = orderAfter(order, move, context.moment.now);
   await writeRecord(context, 'orders', moved);

@@ -9,11 +9,11 @@ import {
   spreadShares,
 } from '@baker/domain';
 import type { CommandContext } from '../context';
+import { writeStep } from '../documents/write';
 import { openInvoices } from '../queries/documents';
 import { readChildren } from '../records/read';
 import { requireStatement } from '../records/statements';
 import { writeRecord } from '../records/write';
-import { writeStep } from './documents';
 
 export async function changeLedger(
   context: CommandContext,

@@ -1,9 +1,10 @@
-import { type MissingWeight, type Recipe, Refusal } from '@baker/domain';
+import type { MissingWeight, Recipe } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { withUnits } from '../costing/row-units';
 import { designsOn } from '../costing/uses';
-import { readRecord, requireBusiness } from '../records/read';
+import { requireBusiness } from '../records/read';
 import { writeRecord, writeTombstone } from '../records/write';
+import { requireStockItem } from '../stock/moves';
 
 /** Saving brings back a recipe that another phone deleted while it was being edited. */
 export async function saveRecipe(context: CommandContext, recipe: Recipe): Promise<void> {
@@ -28,7 +29,6 @@ export async function fillGap(context: CommandContext, answer: GapAnswer): Promi
   if (answer.gap === 'hourlyRate') {
     return writeRecord(context, 'businesses', { ...change, ...(await requireBusiness(context)) });
   }
-  const item = await readRecord(context, 'stockItems', answer.stockItemId);
-  if (!item || item.deletedAt !== undefined) throw new Refusal('costed-item-missing');
+  const item = await requireStockItem(context, answer.stockItemId);
   return writeRecord(context, 'stockItems', { ...change, ...item });
 }

@@ -1,23 +1,15 @@
 import {
+  type CostSources,
   type Design,
   type DesignPricing,
   priceDesignFromStock,
   priceFromStock,
-  type Rates,
   type Recipe,
   type RecipePricing,
   type RecordOf,
-  type Stock,
 } from '@baker/domain';
 import type { QueryContext } from '../context';
 import { readRecords, requireBusiness } from '../records/read';
-
-/** All that some recipes and designs take their cost from. Price them from a changed copy to see what would move. */
-export interface PriceBook {
-  rates: Rates;
-  stock: Stock;
-  baseRecipes: ReadonlyMap<string, Recipe>;
-}
 
 export interface PricedRecipe {
   recipe: Recipe;
@@ -52,7 +44,7 @@ async function readLive<Type extends 'recipes' | 'stockItems'>(
 export async function readPriceBook(
   context: QueryContext,
   { recipes = [], designs = [] }: Partial<Products>,
-): Promise<PriceBook> {
+): Promise<CostSources> {
   const baseRecipes = await readLive(
     context,
     'recipes',
@@ -70,27 +62,21 @@ export async function readPriceBook(
   return { rates: await requireBusiness(context), stock, baseRecipes };
 }
 
-export function recipeAtPrice(recipe: Recipe, { stock, rates }: PriceBook): PricedRecipe {
-  return { recipe, pricing: priceFromStock(recipe, stock, rates) };
-}
-
-export function designAtPrice(design: Design, { stock, rates, baseRecipes }: PriceBook): PricedDesign {
-  const base = design.baseRecipeId === undefined ? undefined : baseRecipes.get(design.baseRecipeId);
-  return { design, pricing: priceDesignFromStock(design, base, stock, rates) };
-}
-
 export async function priceRecipes(
   context: QueryContext,
   recipes: readonly Recipe[],
 ): Promise<PricedRecipe[]> {
-  const book = await readPriceBook(context, { recipes });
-  return recipes.map((recipe) => recipeAtPrice(recipe, book));
+  const { stock, rates } = await readPriceBook(context, { recipes });
+  return recipes.map((recipe) => ({ recipe, pricing: priceFromStock(recipe, stock, rates) }));
 }
 
 export async function priceDesigns(
   context: QueryContext,
   designs: readonly Design[],
 ): Promise<PricedDesign[]> {
-  const book = await readPriceBook(context, { designs });
-  return designs.map((design) => designAtPrice(design, book));
+  const { stock, rates, baseRecipes } = await readPriceBook(context, { designs });
+  return designs.map((design) => ({
+    design,
+    pricing: priceDesignFromStock(design, baseRecipes.get(design.baseRecipeId ?? ''), stock, rates),
+  }));
 }

@@ -6,7 +6,7 @@ export const DUE = sql<number>`unixepoch(body ->> 'dueAt')`;
 export const STAGE = sql<Stage>`body ->> 'stage'`;
 export const CLIENT_ID = sql<string>`body ->> 'clientId'`;
 export const IS_ORDER = sql<boolean>`type = 'orders' and deletedAt is null`;
-export const NOT_CANCELLED = sql<boolean>`${STAGE} <> 'Cancelled'`;
+const NOT_CANCELLED = sql<boolean>`${STAGE} <> 'Cancelled'`;
 
 /** Due on one of these days of the phone's calendar. A cancelled order is due on none. */
 export function dueIn({ from, to }: DayRange): RawBuilder<boolean> {

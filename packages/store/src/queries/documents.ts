@@ -1,24 +1,13 @@
 import type { Business, Client, Day, DocumentKind, DocumentStatus, Order, Statement } from '@baker/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { clientsNamed } from '../clients/sql';
 import type { QueryContext } from '../context';
-import type { DocumentFiguresTable, Tables } from '../database/tables';
-import { readRecord } from '../records/read';
+import { type DocumentRow, documentRows, earliestDueFirst } from '../documents/sql';
+import { readLiveRecord, readRecord } from '../records/read';
 import { contains } from '../records/search-key';
 import { readSale, statementIn } from '../records/statements';
-import { clientNameOf, UNKNOWN_CLIENT, ZERO } from './sql';
+import { UNKNOWN_CLIENT, ZERO } from './sql';
 
-export interface DocumentRow extends DocumentFiguresTable {
-  clientName: string;
-}
-
-export function documentRows({
-  db,
-}: QueryContext): SelectQueryBuilder<Tables, 'documentFigures', DocumentRow> {
-  return db
-    .selectFrom('documentFigures')
-    .selectAll()
-    .select(clientNameOf('documentFigures.clientId').as('clientName'));
-}
+export type { DocumentRow };
 
 export interface DocumentSearch {
   kind?: DocumentKind;
@@ -44,25 +33,10 @@ export function documents(context: QueryContext, wanted: DocumentSearch): Promis
   if (toRefund) query = query.where('toRefund', '>', ZERO);
   if (depositDue) query = query.where('depositDue', '>', ZERO);
   if (search) {
-    const named = context.db
-      .selectFrom('records')
-      .select('id')
-      .where('type', '=', 'clients')
-      .where('nameKey', 'is not', null)
-      .where(contains('nameKey', search));
+    const named = clientsNamed(context, search);
     query = query.where((row) => row.or([contains('numberKey', search), row('clientId', 'in', named)]));
   }
   return query.orderBy('issueDate', 'desc').orderBy('createdAt', 'desc').limit(limit).execute();
-}
-
-/** Narrows a query to the invoices with a balance, earliest due first. */
-export function earliestDueFirst<Row>(
-  query: SelectQueryBuilder<Tables, 'documentFigures', Row>,
-): SelectQueryBuilder<Tables, 'documentFigures', Row> {
-  return query
-    .where('owed', '>', ZERO)
-    .orderBy('dueDate', (order) => order.asc().nullsLast())
-    .orderBy('createdAt');
 }
 
 export function openInvoices(
@@ -90,7 +64,7 @@ export async function document(context: QueryContext, id: string): Promise<Docum
   const statement = statementIn(sale, id);
   if (!statement) return null;
   const { clientId, orderId, createdAt } = statement.document;
-  const order = orderId === undefined ? undefined : await readRecord(context, 'orders', orderId);
+  const order = orderId === undefined ? undefined : await readLiveRecord(context, 'orders', orderId);
   return {
     statement,
     business: sale.business,
@@ -100,6 +74,6 @@ export async function document(context: QueryContext, id: string): Promise<Docum
       createdAt,
     },
     partner: statement === sale.quote ? sale.invoice : sale.quote,
-    order: order?.deletedAt === undefined ? order : undefined,
+    order,
   };
 }

@@ -5,7 +5,7 @@ export * from './catalogue';
 export * from './clients';
 export * from './dashboard';
 export * from './designs';
-export { document, documents, openInvoices } from './documents';
+export * from './documents';
 export * from './insights';
 export * from './orders';
 export * from './owed';

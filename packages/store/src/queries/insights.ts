@@ -14,7 +14,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { QueryContext } from '../context';
 import type { Tables } from '../database/tables';
 import { requireBusiness } from '../records/read';
-import { clientNameOf, sumOf } from './sql';
+import { clientNameOf, sumOf, takingsIn } from './sql';
 
 export interface TopClient {
   id: string;
@@ -41,13 +41,6 @@ export interface TopProduct extends ProductSales {
 
 const TOP = 5;
 const REVENUE = sql<Money>`sum(amount - refund)`;
-
-function takingsIn(
-  { db }: QueryContext,
-  { from, to }: DayRange,
-): SelectQueryBuilder<Tables, 'takings', object> {
-  return db.selectFrom('takings').where('paidOn', '>=', from).where('paidOn', '<=', to);
-}
 
 /** Drafts and void invoices are not issued. */
 function issuedIn(

@@ -10,12 +10,13 @@ import {
   type Stage,
 } from '@baker/domain';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { clientsNamed } from '../clients/sql';
 import type { QueryContext } from '../context';
 import type { Tables } from '../database/tables';
+import { type DocumentRow, documentRows } from '../documents/sql';
 import { CLIENT_ID, documentIdsOf, DUE, dueIn, IS_ORDER, STAGE } from '../orders/sql';
-import { readRecord, requireBusiness } from '../records/read';
+import { readLiveRecord, requireBusiness } from '../records/read';
 import { contains } from '../records/search-key';
-import { type DocumentRow, documentRows } from './documents';
 import { sumOf, UNKNOWN_CLIENT } from './sql';
 
 export interface OrderRow {
@@ -63,19 +64,14 @@ async function readRows(query: OrderQuery): Promise<OrderRow[]> {
   }));
 }
 
-function matching({ db }: QueryContext, { clientId, stage, due, open, search }: OrderSearch): OrderQuery {
-  let query = db.selectFrom('records').where(IS_ORDER);
+function matching(context: QueryContext, { clientId, stage, due, open, search }: OrderSearch): OrderQuery {
+  let query = context.db.selectFrom('records').where(IS_ORDER);
   if (clientId) query = query.where(CLIENT_ID, '=', clientId);
   if (stage) query = query.where(STAGE, '=', stage);
   if (due) query = query.where(dueIn(due));
   if (open) query = query.where(STAGE, 'in', OPEN_STAGES);
   if (search) {
-    const named = db
-      .selectFrom('records')
-      .select('id')
-      .where('type', '=', 'clients')
-      .where('nameKey', 'is not', null)
-      .where(contains('nameKey', search));
+    const named = clientsNamed(context, search);
     query = query.where((row) => row.or([row(CLIENT_ID, 'in', named), contains('nameKey', search)]));
   }
   return query;
@@ -129,7 +125,7 @@ export async function orderCounts({ db }: QueryContext, days: DayRange): Promise
 
 /** Null when there is no such order. */
 export async function draftFromOrder(context: QueryContext, orderId?: string): Promise<OrderBill | null> {
-  const found = orderId === undefined ? undefined : await readRecord(context, 'orders', orderId);
-  if (!found || found.deletedAt !== undefined) return null;
+  const found = orderId === undefined ? undefined : await readLiveRecord(context, 'orders', orderId);
+  if (!found) return null;
   return billFor(found, (await requireBusiness(context)).currency);
 }

@@ -1,6 +1,6 @@
 import { AGE_GROUPS, type AgeGroup, ageGroupOf, type Day, type Money, sumMoney } from '@baker/domain';
 import type { QueryContext } from '../context';
-import { type DocumentRow, documentRows, earliestDueFirst } from './documents';
+import { type DocumentRow, documentRows, earliestDueFirst } from '../documents/sql';
 
 export interface AgedInvoice {
   row: DocumentRow;

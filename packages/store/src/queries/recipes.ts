@@ -2,7 +2,7 @@ import type { Recipe } from '@baker/domain';
 import type { QueryContext } from '../context';
 import { type PricedRecipe, priceRecipes } from '../costing/price-book';
 import { pricedList, type PriceSearch } from '../costing/priced-list';
-import { byName, readRecord } from '../records/read';
+import { byName, readLiveRecord } from '../records/read';
 
 export type { PricedRecipe };
 export type { PriceFilter } from '../costing/priced-list';
@@ -17,6 +17,5 @@ export function recipeNames(context: QueryContext): Promise<{ id: string; name: 
 
 /** Null for one that is deleted or has not arrived. */
 export async function recipe(context: QueryContext, id: string): Promise<Recipe | null> {
-  const found = await readRecord(context, 'recipes', id);
-  return found && found.deletedAt === undefined ? found : null;
+  return (await readLiveRecord(context, 'recipes', id)) ?? null;
 }

@@ -26,15 +26,6 @@ export async function stockLevels(
   }));
 }
 
-export async function lowStockCount({ db }: QueryContext): Promise<number> {
-  const { count } = await db
-    .selectFrom('stockLevels')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('low', '=', 1)
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
 /** The item with this barcode, however the scanner or the baker wrote it. */
 export async function stockItemByBarcode(context: QueryContext, code: string): Promise<StockItem | null> {
   const row = await byName(context, 'stockItems')

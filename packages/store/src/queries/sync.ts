@@ -1,7 +1,7 @@
 import type { Conflict, DocumentKind, RecordType } from '@baker/domain';
 import { type Expression, sql } from 'kysely';
 import type { QueryContext } from '../context';
-import { readRecord } from '../records/read';
+import { readLiveRecord } from '../records/read';
 import { type AnyRecord, fieldsOf } from '../records/row';
 import { IS_LOCAL } from '../sync/waiting';
 import { clientNameOf } from './sql';
@@ -99,8 +99,8 @@ const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
 /** Null once it has been settled. */
 export async function conflict(context: QueryContext, id: string): Promise<ConflictDetail | null> {
   const { db } = context;
-  const found = await readRecord(context, 'conflicts', id);
-  if (!found || found.deletedAt !== undefined) return null;
+  const found = await readLiveRecord(context, 'conflicts', id);
+  if (!found) return null;
   const type = found.recordType as RecordType;
   const standing = await db
     .selectFrom('records')

@@ -1,6 +1,6 @@
 import type { DayRange, Money, PaymentMethod, TakingsRow } from '@baker/domain';
 import type { QueryContext } from '../context';
-import { clientNameOf, sumOf, ZERO } from './sql';
+import { clientNameOf, sumOf, takingsIn, ZERO } from './sql';
 
 export interface TakingsTotals {
   payments: Money;
@@ -10,28 +10,22 @@ export interface TakingsTotals {
   revenue: Money;
 }
 
-export async function takingsTotals({ db }: QueryContext, { from, to }: DayRange): Promise<TakingsTotals> {
-  const sums = await db
-    .selectFrom('takings')
+export async function takingsTotals(context: QueryContext, range: DayRange): Promise<TakingsTotals> {
+  const sums = await takingsIn(context, range)
     .select([sumOf('amount').as('payments'), sumOf('refund').as('refunds'), sumOf('tip').as('tips')])
-    .where('paidOn', '>=', from)
-    .where('paidOn', '<=', to)
     .executeTakeFirstOrThrow();
   return { ...sums, revenue: sums.payments - sums.refunds };
 }
 
 /** Payments and refunds in a range of days, newest first. */
 export function takings(
-  { db }: QueryContext,
-  { from, to, limit }: DayRange & { limit?: number },
+  context: QueryContext,
+  { limit, ...range }: DayRange & { limit?: number },
 ): Promise<TakingsRow[]> {
-  const query = db
-    .selectFrom('takings')
+  const query = takingsIn(context, range)
     .innerJoin('documentFigures', 'documentFigures.id', 'takings.documentId')
     .select(['entryId', 'documentId', 'number', 'paidOn', 'method', 'amount', 'tip', 'refund'])
     .select(clientNameOf('documentFigures.clientId').as('clientName'))
-    .where('paidOn', '>=', from)
-    .where('paidOn', '<=', to)
     .orderBy('paidOn', 'desc')
     .orderBy('takings.createdAt', 'desc');
   return (limit ? query.limit(limit) : query).execute();

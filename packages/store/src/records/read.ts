@@ -27,6 +27,16 @@ export async function readRecord<Type extends RecordType>(
   return (await readRecords(context, type, [id]))[0];
 }
 
+/** Undefined for one that is deleted, as for one that has not arrived. */
+export async function readLiveRecord<Type extends RecordType>(
+  context: QueryContext,
+  type: Type,
+  id: string,
+): Promise<RecordOf<Type> | undefined> {
+  const record = await readRecord(context, type, id);
+  return record?.deletedAt === undefined ? record : undefined;
+}
+
 export async function readChildren<Type extends RecordType>(
   { db }: QueryContext,
   type: Type,

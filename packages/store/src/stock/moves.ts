@@ -1,6 +1,6 @@
 import { Refusal, type StockItem, type StockMove, stockOnHand } from '@baker/domain';
 import type { CommandContext } from '../context';
-import { readChildren, readRecord } from '../records/read';
+import { readChildren, readLiveRecord, readRecord } from '../records/read';
 import { instantAfter, writeRecord } from '../records/write';
 
 /** After every move that the baker has seen, or a clock put back would bury what comes next. */
@@ -9,8 +9,8 @@ export function instantAfterMoves({ serverNow }: CommandContext, moves: readonly
 }
 
 export async function requireStockItem(context: CommandContext, id: string): Promise<StockItem> {
-  const item = await readRecord(context, 'stockItems', id);
-  if (!item || item.deletedAt !== undefined) throw new Refusal('stock-item-deleted');
+  const item = await readLiveRecord(context, 'stockItems', id);
+  if (!item) throw new Refusal('stock-item-deleted');
   return item;
 }
 

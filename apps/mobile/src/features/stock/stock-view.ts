@@ -1,12 +1,10 @@
-import { exact, fixedText, type Formatter, type Measure, measureName } from '@baker/domain';
+import { exact, type Formatter, type Measure, measureName, trimmedText } from '@baker/domain';
 import type { StockLevel } from '@baker/store';
 import { countOf } from '@/components/words';
 
 /** "1.5 kg". Three decimals are finer than any kitchen scale, and ounces in grams have many more. */
 export function amountText(quantity: string, unit: Measure | undefined, format: Formatter): string {
-  const number = format.number(
-    quantity.includes('/') ? quantity : exact(fixedText(exact(quantity), 3)).toString(),
-  );
+  const number = format.number(quantity.includes('/') ? quantity : trimmedText(exact(quantity), 3));
   return unit === undefined ? number : `${number} ${measureName(unit)}`;
 }
 

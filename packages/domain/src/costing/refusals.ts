@@ -1,1 +1,0 @@
-export const COSTING_REFUSALS = { 'costed-item-missing': () => 'That stock item has been deleted.' } as const;

@@ -1,5 +1,0 @@
-export const ORDER_REFUSALS = {
-  'order-missing': () => 'That order has been deleted.',
-  'order-invoiced': () => 'Its order already has an invoice. Void or delete that one first.',
-  'no-such-move': () => 'The order cannot go that way from its stage.',
-} as const;
