@@ -67,3 +67,9 @@ export const test = base.extend<{ other: Baker }>({
     expect(crashes).toEqual([]);
   },
 });
+
+export async function expectVersions(phone: Baker, label: string, standing: string, losing: string) {
+  const row = phone.part('differences').getByTestId(`detail-${label}`);
+  await expect(row.getByTestId('standing')).toHaveText(standing);
+  await expect(row.getByTestId('losing')).toHaveText(losing);
+}

@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QuestionLayer } from '@/components/QuestionLayer';
 import { Toasts } from '@/components/toast';
 import { watchClock } from '@/data/today';
-import { restoreSession, SignInScreen, useSession } from '@/features/account';
+import { resumeSignIn, SignInScreen, useSession } from '@/features/account';
 import { watchConnection } from '@/platform/connection';
 import { AccountData } from '@/providers/AccountData';
 import { FONT_FILES, PAPER_THEMES, useScheme } from '@/theme';
@@ -20,7 +20,7 @@ export function App(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = (fontsLoaded || fontError !== null) && session.state !== 'restoring';
 
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => void resumeSignIn(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => watchClock(), []);
   useEffect(() => {

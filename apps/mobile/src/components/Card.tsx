@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { radius, raised, space, themedStyles, type Tone, usePalette } from '@/theme';
 import { Row } from './layout';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { Heading } from './Text';
 
 interface Props {
   title?: string;
@@ -27,9 +27,7 @@ export function Card({ title, aside, edge, testID, children }: Props): ReactElem
       )}
       {title !== undefined && (
         <Row apart gap="sm">
-          <Text type="heading" role="heading" aria-level={2}>
-            {title}
-          </Text>
+          <Heading>{title}</Heading>
           {aside}
         </Row>
       )}

@@ -37,6 +37,10 @@ export function Loaded<Data>({
   return data === undefined ? <NotLoaded query={query} /> : children(data);
 }
 
+export function alreadyLoaded<Data>(data: Data): Loadable<Data> {
+  return { data, error: null, refetch: () => undefined };
+}
+
 /** Two reads as one, for a screen that needs both before it can show anything. */
 export function both<First, Second>(
   first: Loadable<First>,

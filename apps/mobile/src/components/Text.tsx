@@ -42,6 +42,15 @@ export function Text({
   );
 }
 
+/** The title of a card, or of a part of a screen. */
+export function Heading({ children }: Pick<Props, 'children'>): ReactElement {
+  return (
+    <Text type="heading" role="heading" aria-level={2}>
+      {children}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   ...typeScale,
   // The app's sentences are English, also when they start with an Arabic amount or name.

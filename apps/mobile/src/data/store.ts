@@ -20,7 +20,7 @@ export function useSyncer(): Syncer {
   return syncer;
 }
 
-export function createQueryClient(): QueryClient {
+export function createReadCache(): QueryClient {
   return new QueryClient({
     // SQLite needs no network, and changes only by a command or a pull. Nothing is kept for a screen
     // that has closed, so a form never opens on an old copy of its record.

@@ -1,4 +1,4 @@
-import { type Formatter, type NumberKind, readTypedNumber, toMoney } from '@baker/domain';
+import { field, type Formatter, type NumberKind, readTypedNumber, toMoney } from '@baker/domain';
 import { z } from 'zod';
 
 type FromText<Output> = z.ZodType<Output, string>;
@@ -19,6 +19,13 @@ export function numberInput(
     })
     .pipe(rule);
 }
+
+/** More than 0. */
+export function quantityInput(format: Formatter): FromText<string> {
+  return numberInput(format, 'quantity', field.positiveQuantity);
+}
+
+export const clientInput: FromText<string> = z.string().min(1, 'Choose a client.');
 
 export function wholeInput(format: Formatter, rule: z.ZodType<number, number>): FromText<number> {
   return numberInput(format, 'whole').transform(Number).pipe(rule);

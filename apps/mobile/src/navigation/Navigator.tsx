@@ -1,3 +1,4 @@
+import { ACCOUNT_SCREENS } from '@/features/account';
 import { field } from '@baker/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
@@ -27,6 +28,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const SCREENS = Object.entries({
+  ...ACCOUNT_SCREENS,
   ...BUSINESS_SCREENS,
   ...CLIENT_SCREENS,
   ...COSTING_SCREENS,

@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import type { Loadable } from '@/components/Loaded';
 import { PhotoOwnerContext } from '@/data/photos';
-import { createQueryClient, StoreContext } from '@/data/store';
+import { createReadCache, StoreContext } from '@/data/store';
 import { type SignedIn, SignedInContext } from '@/features/account';
 import { Syncing } from '@/features/sync';
 import { openDatabaseFile } from '@/platform/database';
@@ -29,7 +29,7 @@ function useOpenStore({ account: { id: accountId }, series }: SignedIn): Loadabl
 
 /** Opens the account's own database. Give it the account as its key, so that nothing cached outlives a sign-in. */
 export function AccountData({ session }: { session: SignedIn }): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(createReadCache);
   const opened = useOpenStore(session);
   return (
     <SignedInContext value={session}>

@@ -1,4 +1,4 @@
 export { ACCOUNT_SCREENS } from './screens';
-export { restoreSession, type SignedIn, SignedInContext, useSession, useSignedIn } from './session';
+export { resumeSignIn, type SignedIn, SignedInContext, useSession, useSignedIn } from './session';
 export { SignInScreen } from './SignInScreen';
 export { SignOutButton, useSignOut } from './sign-out';

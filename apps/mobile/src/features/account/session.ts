@@ -91,7 +91,7 @@ async function finishWiping(): Promise<void> {
   await deleteSecret(WIPING_KEY);
 }
 
-export async function restoreSession(): Promise<void> {
+export async function resumeSignIn(): Promise<void> {
   try {
     await finishWiping();
     // After a reinstall the old sign-in would number an empty database from 1 again, in the old series.

@@ -12,5 +12,3 @@ export const PART_NAMES: Record<CostPart, string> = {
   labour: 'Labour',
   overhead: 'Overhead',
 };
-
-export const NO_FIGURE = '—';

@@ -10,7 +10,7 @@ import { NothingHere } from '@/components/NothingHere';
 import { Screen } from '@/components/Screen';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { countOf, dotted } from '@/components/words';
+import { countOf, dotted, NO_FIGURE } from '@/components/words';
 import { useFormat } from '@/data/business';
 import { useRead } from '@/data/store';
 import { useToday } from '@/data/today';
@@ -31,7 +31,7 @@ const KINDS = { recipes: 'Recipe', designs: 'Design' };
 
 function CollectionCard({ collectionRate, revenue, invoiced, invoices }: Insights): ReactElement {
   const format = useFormat();
-  const rate = collectionRate === undefined ? '—' : `${format.number(collectionRate)}%`;
+  const rate = collectionRate === undefined ? NO_FIGURE : `${format.number(collectionRate)}%`;
   return (
     <Card>
       <FigureBlock type="page" label="Collection rate" value={rate} />

@@ -6,7 +6,7 @@ import { Row } from '@/components/layout';
 import { dataOf } from '@/components/Loaded';
 import { NothingHere } from '@/components/NothingHere';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Heading, Text } from '@/components/Text';
 import { countOf } from '@/components/words';
 import { useFormat } from '@/data/business';
 import { useRead, usePagedRead } from '@/data/store';
@@ -40,9 +40,7 @@ export function OwedScreen(): ReactElement {
             </Card>
           ) : (
             <Row apart testID="age-group">
-              <Text type="heading" role="heading" aria-level={2}>
-                {item.name}
-              </Text>
+              <Heading>{item.name}</Heading>
               <Text figures type="label" tone="second">
                 {format.money(item.total)}
               </Text>

@@ -1,3 +1,4 @@
+import { moneyIfKnown, NO_FIGURE } from '@/components/words';
 import { type Formatter, type Money, sumMoney } from '@baker/domain';
 import type { DocumentRow } from '@baker/store';
 
@@ -17,14 +18,14 @@ export function spreadView(
   format: Formatter,
 ): SpreadView {
   return {
-    owedAfter: shares ? format.money(totalOwed(invoices) - sumMoney(shares)) : '—',
+    owedAfter: shares ? format.money(totalOwed(invoices) - sumMoney(shares)) : NO_FIGURE,
     shares: invoices.map(({ id, number, dueDate, owed }, position) => {
       const share = shares?.[position];
       return {
         id,
         number,
         due: dueDate === null ? 'No due date' : `Due ${format.day(dueDate)}`,
-        share: share === undefined ? '—' : format.money(share),
+        share: moneyIfKnown(share, format),
         left: share === owed ? 'Paid in full' : `${format.money(owed - (share ?? 0))} left`,
       };
     }),

@@ -1,3 +1,4 @@
+import { alreadyLoaded } from '@/components/Loaded';
 import { type ComponentProps, Fragment, type ReactElement, type ReactNode } from 'react';
 import { CardList } from '@/components/CardList';
 import { Sheet } from '@/components/Sheet';
@@ -18,10 +19,15 @@ export function ListSheet<Item extends { id: string }>({
   ...sheet
 }: Props<Item>): ReactElement {
   if (items.length > SHORT_LIST) {
-    const query = { data: items, error: null, refetch: () => undefined };
     return (
       <Sheet fixed {...sheet}>
-        <CardList query={query} keyOf={({ id }) => id} header={header} render={render} empty={<></>} />
+        <CardList
+          query={alreadyLoaded(items)}
+          keyOf={({ id }) => id}
+          header={header}
+          render={render}
+          empty={<></>}
+        />
       </Sheet>
     );
   }

@@ -1,5 +1,5 @@
 import type { Formatter, Money, PriceMove, ProductName } from '@baker/domain';
-import { countOf } from '@/components/words';
+import { countOf, NO_FIGURE } from '@/components/words';
 
 export interface MovedFigure {
   label: string;
@@ -15,7 +15,7 @@ export function movedFigures({ before, after, ownPrice }: PriceMove, format: For
   const figure = (label: string, name: 'cost' | 'charged' | 'profit'): MovedFigure => ({
     label,
     was: before?.[name] === after?.[name] ? undefined : shown(before?.[name]),
-    now: after ? shown(after[name]) : '—',
+    now: after ? shown(after[name]) : NO_FIGURE,
     loss: (after?.[name] ?? 0) < 0,
   });
   return [

@@ -1,8 +1,6 @@
-import { ACCOUNT_SCREENS } from '@/features/account';
 import type { ScreenTable } from '@/navigation/routes';
 import { SettingsScreen } from './SettingsScreen';
 
 export const SETTINGS_SCREENS: ScreenTable = {
   Settings: { screen: SettingsScreen, path: 'settings' },
-  ...ACCOUNT_SCREENS,
 };

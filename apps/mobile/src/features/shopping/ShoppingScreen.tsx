@@ -15,7 +15,8 @@ import { LineCard } from './LineCard';
 import { LineSheet } from './LineSheet';
 import { shoppingMessage } from './shopping-view';
 
-const DOUBLE_TAP_MS = 1000;
+/** A second tap this soon finds nothing ticked, and is no mistake to point out. */
+const JUST_BOUGHT_MS = 1000;
 
 function addLine(): void {
   openSheet(<LineSheet />);
@@ -40,7 +41,7 @@ export function ShoppingScreen(): ReactElement {
     if (count > 0) {
       boughtAt.current = Date.now();
       toastDone(`${countOf(count, 'line')} marked bought`);
-    } else if (Date.now() - boughtAt.current > DOUBLE_TAP_MS) toastFailure('Tick what you bought first.');
+    } else if (Date.now() - boughtAt.current > JUST_BOUGHT_MS) toastFailure('Tick what you bought first.');
   };
 
   return (

@@ -1,3 +1,4 @@
+import { NO_FIGURE } from '@/components/words';
 import { type Adjustment, onePack, onHandAfter, type StockAmount } from '@baker/domain';
 import type { StockLevel } from '@baker/store';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -60,7 +61,7 @@ export function AdjustSheet({ opened, way }: { opened: StockLevel; way: Adjustme
               <FigureLine
                 strong
                 label="On hand after"
-                value={after ? amountText(after, item.unit, format) : '—'}
+                value={after ? amountText(after, item.unit, format) : NO_FIGURE}
               />
             ) : (
               <Notice tone="bad" message={failure} />

@@ -1,5 +1,4 @@
 import {
-  field,
   type Formatter,
   type Measure,
   measureName,
@@ -12,7 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Pair } from '@/components/layout';
 import { PickerEntry } from '@/forms/ChoiceEntry';
-import { numberInput } from '@/forms/inputs';
+import { quantityInput } from '@/forms/inputs';
 import { measureChoices } from '@/forms/measure-choices';
 import { QuantityEntry } from '@/forms/TextEntry';
 
@@ -20,7 +19,7 @@ export function amountInputs(format: Formatter): {
   quantity: z.ZodType<string, string>;
   unit: z.ZodType<Measure, Measure>;
 } {
-  return { quantity: numberInput(format, 'quantity', field.positiveQuantity), unit: z.enum(MEASURES) };
+  return { quantity: quantityInput(format), unit: z.enum(MEASURES) };
 }
 
 /** A form's `quantity`, and its `unit` where the item can be measured in more than one. */

@@ -16,7 +16,8 @@ const FILTERS: { value: string; label: string; only?: StockFilter }[] = [
   { value: 'low', label: 'Low', only: 'low' },
 ];
 
-interface Props {
+/** What the Costing tab gives each of its lists. */
+export interface CostingListProps {
   header: ReactNode;
   search: string;
   filter: string;
@@ -24,7 +25,7 @@ interface Props {
   onCreate: () => void;
 }
 
-export function StockList({ header, search, filter, onFilter, onCreate }: Props): ReactElement {
+export function StockList({ header, search, filter, onFilter, onCreate }: CostingListProps): ReactElement {
   const go = useGo();
   const only = FILTERS.find(({ value }) => value === filter)?.only;
   return (

@@ -1,3 +1,4 @@
+import { alreadyLoaded } from '@/components/Loaded';
 import type { Contact, FoundContact } from '@baker/domain';
 import type { ImportOutcome } from '@baker/store';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
@@ -80,7 +81,7 @@ export function ContactChooser({ title, found, notice, onImported }: Props): Rea
       }
     >
       <CardList
-        query={{ data: shown, error: null, refetch: () => undefined }}
+        query={alreadyLoaded(shown)}
         keyOf={({ id }) => id}
         header={
           <>

@@ -1,4 +1,4 @@
-import { field, type Formatter, measureName, type MissingWeight, type StockItem } from '@baker/domain';
+import { type Formatter, measureName, type MissingWeight, type StockItem } from '@baker/domain';
 import type { GapAnswer } from '@baker/store';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createContext, type ReactElement, use, useEffect } from 'react';
@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
 import { useRun } from '@/data/store';
 import { obstacleText } from '@/features/repricing';
-import { numberInput } from '@/forms/inputs';
+import { numberInput, quantityInput } from '@/forms/inputs';
 import { BesideField } from '@/forms/Labelled';
 import { NumberEntry } from '@/forms/TextEntry';
 import { useSubmit } from '@/forms/useSubmit';
@@ -36,7 +36,7 @@ export function packText({ packSize, packUnit, unit }: StockItem, format: Format
 
 function questionFor(asked: Asked, format: Formatter): Question {
   const before = format.currencySign;
-  const grams = { input: numberInput(format, 'quantity', field.positiveQuantity), after: 'g' };
+  const grams = { input: quantityInput(format), after: 'g' };
   switch (asked.gap) {
     case 'hourlyRate':
       return {

@@ -9,7 +9,7 @@ import {
   type Recipe,
 } from '@baker/domain';
 import { z } from 'zod';
-import { numberInput, orBlank, orZero, wholeInput } from '@/forms/inputs';
+import { numberInput, orBlank, orZero, quantityInput, wholeInput } from '@/forms/inputs';
 import type { TypedCosting } from './typed-costing';
 
 type Input<Value> = z.ZodType<Value, string>;
@@ -33,7 +33,7 @@ export function costingInputs(format: Formatter): CostingInputs {
     ownPrice: orBlank(money),
     overhead: orZero(money),
     labourMinutes: orBlank(numberInput(format, 'quantity')),
-    quantity: numberInput(format, 'quantity', field.positiveQuantity),
+    quantity: quantityInput(format),
     unitCost: orBlank(numberInput(format, 'price')),
   };
 }

@@ -1,3 +1,4 @@
+import type { CostingListProps } from '@/features/stock';
 import type { PriceFilter } from '@baker/store';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
@@ -6,7 +7,7 @@ import { Choices } from '@/components/Choices';
 import { NoMatches, NothingHere } from '@/components/NothingHere';
 import { usePagedRead } from '@/data/store';
 import { useGo } from '@/navigation/routes';
-import { ProductCard } from './ProductCard';
+import { PricedCard } from './PricedCard';
 
 const FILTERS: { value: string; label: string; only?: PriceFilter; none?: string }[] = [
   { value: 'all', label: 'All' },
@@ -24,21 +25,13 @@ const FILTERS: { value: string; label: string; only?: PriceFilter; none?: string
   },
 ];
 
-interface Props {
-  header: ReactNode;
-  search: string;
-  filter: string;
-  onFilter: (filter: string) => void;
-  onCreate: () => void;
-}
-
 interface Frame {
   wanted: { search: string; only?: PriceFilter };
   header: ReactNode;
   empty: ReactElement;
 }
 
-function frameOf({ header, search, filter, onFilter }: Props, noneYet: ReactElement): Frame {
+function frameOf({ header, search, filter, onFilter }: CostingListProps, noneYet: ReactElement): Frame {
   const { only, none } = FILTERS.find(({ value }) => value === filter) ?? {};
   const allWell = none !== undefined && (
     <NothingHere icon="checkmark-circle-outline" title="All is well" message={none} />
@@ -55,7 +48,7 @@ function frameOf({ header, search, filter, onFilter }: Props, noneYet: ReactElem
   };
 }
 
-export function RecipeList(props: Props): ReactElement {
+export function RecipeList(props: CostingListProps): ReactElement {
   const go = useGo();
   const { wanted, ...frame } = frameOf(
     props,
@@ -73,7 +66,7 @@ export function RecipeList(props: Props): ReactElement {
       query={usePagedRead('recipes', wanted)}
       keyOf={({ recipe }) => recipe.id}
       render={({ recipe, pricing }) => (
-        <ProductCard
+        <PricedCard
           testID="recipe-card"
           product={recipe}
           servings={recipe.servings}
@@ -85,7 +78,7 @@ export function RecipeList(props: Props): ReactElement {
   );
 }
 
-export function DesignList(props: Props): ReactElement {
+export function DesignList(props: CostingListProps): ReactElement {
   const go = useGo();
   const { wanted, ...frame } = frameOf(
     props,
@@ -103,7 +96,7 @@ export function DesignList(props: Props): ReactElement {
       query={usePagedRead('designs', wanted)}
       keyOf={({ design }) => design.id}
       render={({ design, pricing }) => (
-        <ProductCard
+        <PricedCard
           testID="design-card"
           product={design}
           servings={design.baseServings}

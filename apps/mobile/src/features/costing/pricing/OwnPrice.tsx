@@ -1,3 +1,4 @@
+import { NO_FIGURE } from '@/components/words';
 import { type Money, tidyPrices } from '@baker/domain';
 import { memo, type ReactElement, useCallback, useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -8,7 +9,6 @@ import { Text } from '@/components/Text';
 import { MoneyEntry } from '@/forms/TextEntry';
 import { radius, size, space, themedStyles } from '@/theme';
 import type { TypedCosting } from '../editor/typed-costing';
-import { NO_FIGURE } from '../words';
 import { useCostView, usePriceView, useSources } from './LivePricing';
 
 const OWN_FIELDS = ['ownPrice', 'ownPerServing'] as const;

@@ -1,3 +1,4 @@
+import { moneyIfKnown } from '@/components/words';
 import type { Money } from '@baker/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -6,11 +7,10 @@ import { Card } from '@/components/Card';
 import { FigureBlock } from '@/components/Figures';
 import { Row, Stack } from '@/components/layout';
 import { StatusPill } from '@/components/StatusPill';
-import { Text } from '@/components/Text';
+import { Heading, Text } from '@/components/Text';
 import { NumberEntry } from '@/forms/TextEntry';
 import { space, typeScale, type TypeStyle } from '@/theme';
 import { profitTone } from '../price-status';
-import { NO_FIGURE } from '../words';
 import { useCostView, usePriceView, useSources } from './LivePricing';
 import { MarginSlider } from './MarginSlider';
 import { OwnPrice } from './OwnPrice';
@@ -18,7 +18,7 @@ import { PriceSplit } from './PriceSplit';
 
 function useShownMoney(): (amount: Money | undefined) => string {
   const { format } = useSources();
-  return (amount) => (amount === undefined ? NO_FIGURE : format.money(amount));
+  return (amount) => moneyIfKnown(amount, format);
 }
 
 // The screen's and the card's padding, and the price a serving.
@@ -43,9 +43,7 @@ function SellPrice(): ReactElement {
   return (
     <Stack gap="sm">
       <Row apart gap="sm" style={styles.head}>
-        <Text type="heading" role="heading" aria-level={2}>
-          Your price
-        </Text>
+        <Heading>Your price</Heading>
         {status && <StatusPill {...status} />}
       </Row>
       <Row apart style={styles.onBaseline}>

@@ -1,3 +1,4 @@
+import { NO_FIGURE } from '@/components/words';
 import {
   type Cost,
   type CostLine,
@@ -25,7 +26,6 @@ import type { z } from 'zod';
 import { obstacleText } from '@/features/repricing';
 import type { CostingInputs } from '../editor/costing-form';
 import type { Setting, TypedCosts, TypedRow } from '../editor/typed-costing';
-import { NO_FIGURE } from '../words';
 
 export interface Sources extends Setting {
   kind: ProductKind;

@@ -1,6 +1,7 @@
+import { moneyIfKnown, NO_FIGURE } from '@/components/words';
 import { type CostPart, type Money, partShares, roundMoney } from '@baker/domain';
 import type { Figure } from '@/components/Figures';
-import { NO_FIGURE, PART_NAMES } from '../words';
+import { PART_NAMES } from '../words';
 import type { CostView, Sources } from './cost-view';
 import type { PriceView } from './price-view';
 
@@ -28,7 +29,7 @@ export function slicesOf({ parts, amounts }: CostView, { price }: PriceView, { f
     part,
     label,
     size: price ? Math.max(amount ?? 0, 0) : 0,
-    amount: amount === undefined ? NO_FIGURE : format.money(amount),
+    amount: moneyIfKnown(amount, format),
     share: share ? `${format.number(share)}%` : NO_FIGURE,
   });
   return [

@@ -11,12 +11,11 @@ import { closeSheet, openSheet } from '@/components/overlays';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { toastDone, toastFailure } from '@/components/toast';
-import { countOf } from '@/components/words';
+import { countOf, NO_FIGURE } from '@/components/words';
 import { NumberEntry } from '@/forms/TextEntry';
 import type { TypedCosting, TypedRow } from '../editor/typed-costing';
 import { read, type Sources } from '../pricing/cost-view';
 import { useSources } from '../pricing/LivePricing';
-import { NO_FIGURE } from '../words';
 import { type ScaledRow, scaledRows } from './scale-view';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { moneyIfKnown } from '@/components/words';
 import type { ReactElement } from 'react';
 import { useWatch, useFormContext } from 'react-hook-form';
 import { Card } from '@/components/Card';
@@ -9,13 +10,14 @@ import { useFormat } from '@/data/business';
 import { DayEntry, SegmentEntry } from '@/forms/ChoiceEntry';
 import { MoneyEntry, NumberEntry } from '@/forms/TextEntry';
 import { TotalsLines } from '../components/TotalsLines';
-import { asksForDeposit, type TypedDocument } from './document-form';
+import { asksForDeposit } from './document-form';
 import { useLiveFigures } from './live-figures';
+import type { TypedDocument } from './typed-document';
 
 export function LiveTotal(): ReactElement {
   const format = useFormat();
   const { result } = useLiveFigures();
-  return <PillFigure label="Total" value={result ? format.money(result.total) : '—'} />;
+  return <PillFigure label="Total" value={moneyIfKnown(result?.total, format)} />;
 }
 
 function LiveTotalsLines(): ReactElement {
@@ -48,7 +50,7 @@ function LiveDeposit(): ReactElement {
       {result?.capped.deposit && (
         <Notice tone="warning" message="The deposit is more than the total, so the whole total is asked." />
       )}
-      <FigureLine label="Deposit asked" value={result ? format.money(result.deposit) : '—'} />
+      <FigureLine label="Deposit asked" value={moneyIfKnown(result?.deposit, format)} />
     </>
   );
 }

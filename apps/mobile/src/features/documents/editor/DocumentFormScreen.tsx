@@ -20,17 +20,12 @@ import { useLeaveGuard } from '@/forms/useLeaveGuard';
 import { useSubmit } from '@/forms/useSubmit';
 import { type RouteProps, type Routes, useGo } from '@/navigation/routes';
 import { DepositCard, LiveTotal, TotalCard } from './ChargesCards';
-import {
-  blankDocument,
-  documentForm,
-  documentForOrder,
-  type TypedDocument,
-  typedDocument,
-} from './document-form';
+import { documentForm } from './document-form';
 import { LinesCard } from './LinesCard';
 import { LiveFiguresProvider } from './live-figures';
 import { OrderDayOffer } from './OrderDayOffer';
 import { ProfitCard } from './ProfitCard';
+import { blankDocument, documentForOrder, type TypedDocument, typedDocument } from './typed-document';
 
 interface Props {
   params: Routes['DocumentForm'];

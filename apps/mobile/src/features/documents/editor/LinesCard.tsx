@@ -13,7 +13,7 @@ import { BesideField } from '@/forms/Labelled';
 import { PhotoEntry } from '@/forms/PhotoEntry';
 import { MoneyEntry, NumberEntry, TextEntry } from '@/forms/TextEntry';
 import { useRemoveRow } from '@/forms/useRemoveRow';
-import { blankLine, type TypedDocument } from './document-form';
+import { blankLine, type TypedDocument } from './typed-document';
 
 const LineFields = memo(function LineFields({
   position,

@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useBusiness, useFormat } from '@/data/business';
-import type { TypedDocument } from './document-form';
+import type { TypedDocument } from './typed-document';
 
 export function OrderDayOffer({ orderDay }: { orderDay: Day }): ReactNode {
   const business = useBusiness();

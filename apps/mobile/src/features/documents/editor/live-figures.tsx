@@ -13,7 +13,8 @@ import type { DocumentDraft } from '@baker/store';
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useFormat } from '@/data/business';
-import type { DocumentForm, TypedCharges, TypedDocument } from './document-form';
+import type { DocumentForm, TypedCharges } from './document-form';
+import type { TypedDocument } from './typed-document';
 
 interface LiveFigures extends Totals {
   taxPct: string;

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { Stack } from '@/components/layout';
-import { Text } from '@/components/Text';
+import { Heading, Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
 import { usePagedRead } from '@/data/store';
 import { OrderCard } from '../components/OrderCard';
@@ -28,9 +28,7 @@ export function OrderCalendar({ header, day, onDay, onCreate }: Props): ReactEle
           {header}
           <TodayStrip />
           <MonthGrid day={day} onDay={onDay} />
-          <Text type="heading" role="heading" aria-level={2}>
-            {format.weekday(day)}
-          </Text>
+          <Heading>{format.weekday(day)}</Heading>
         </>
       }
       render={(row) => <OrderCard row={row} />}

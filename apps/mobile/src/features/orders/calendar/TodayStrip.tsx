@@ -5,7 +5,7 @@ import { FlatList, useWindowDimensions } from 'react-native';
 import { Stack } from '@/components/layout';
 import { Loaded } from '@/components/Loaded';
 import { Tappable } from '@/components/Tappable';
-import { Text } from '@/components/Text';
+import { Heading, Text } from '@/components/Text';
 import { useFormat } from '@/data/business';
 import { usePagedRead } from '@/data/store';
 import { useToday } from '@/data/today';
@@ -47,9 +47,7 @@ export function TodayStrip(): ReactElement {
   const query = usePagedRead('orders', { due: { from: today, to: today } });
   return (
     <Stack gap="xs" testID="today-strip">
-      <Text type="heading" role="heading" aria-level={2}>
-        Today
-      </Text>
+      <Heading>Today</Heading>
       <Loaded query={query}>
         {(rows) => (
           <FlatList

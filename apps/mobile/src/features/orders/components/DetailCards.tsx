@@ -1,3 +1,4 @@
+import { NO_FIGURE } from '@/components/words';
 import { itemAmount, type OrderItem, toMoney } from '@baker/domain';
 import type { OrderRow } from '@baker/store';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ export function ItemsCard({ items }: { items: readonly OrderItem[] }): ReactElem
           key={item.id}
           title={item.label}
           detail={`${number(item.quantity)} × ${item.unitPrice ? money(toMoney(item.unitPrice)) : 'no price'}`}
-          amount={item.unitPrice ? money(itemAmount(item, currency)) : '—'}
+          amount={item.unitPrice ? money(itemAmount(item, currency)) : NO_FIGURE}
         />
       ))}
     </Card>

@@ -13,7 +13,15 @@ import {
 } from '@baker/domain';
 import type { OrderDraft } from '@baker/store';
 import { z } from 'zod';
-import { numberInput, orBlank, orZero, typedAmount, unlessZero } from '@/forms/inputs';
+import {
+  clientInput,
+  numberInput,
+  orBlank,
+  orZero,
+  quantityInput,
+  typedAmount,
+  unlessZero,
+} from '@/forms/inputs';
 
 export interface TypedOrder extends Record<
   'clientId' | 'title' | 'description' | 'day' | 'time' | 'deliveryAddress' | 'price' | 'notes',
@@ -27,16 +35,14 @@ export interface TypedOrder extends Record<
 const USUAL_TIME = '12:00';
 
 function itemsInput(format: Formatter): z.ZodType<OrderItem[], OrderItem[]> {
-  return field.rows(
-    orderItemSchema.extend({ quantity: numberInput(format, 'quantity', field.positiveQuantity) }),
-  );
+  return field.rows(orderItemSchema.extend({ quantity: quantityInput(format) }));
 }
 
 export function orderForm(id: string, format: Formatter): z.ZodType<OrderDraft, TypedOrder> {
   return orderSchema
     .pick({ title: true, fulfilment: true })
     .extend({
-      clientId: z.string().min(1, 'Choose a client.'),
+      clientId: clientInput,
       description: orBlank(field.longText),
       day: field.day,
       time: z.iso.time('Choose a time.'),

@@ -1,3 +1,4 @@
+import { moneyIfKnown } from '@/components/words';
 import type { Figures } from '@baker/domain';
 import type { ReactElement } from 'react';
 import { FigureLine } from '@/components/Figures';
@@ -10,7 +11,7 @@ export function BalanceAfter({ figures }: { figures: Figures | undefined }): Rea
       <FigureLine
         strong
         label="Balance after"
-        value={figures ? format.money(figures.balance) : '—'}
+        value={moneyIfKnown(figures?.balance, format)}
         tone={figures?.status === 'paid' ? 'good' : 'text'}
       />
       {figures && figures.toRefund > 0 && (

@@ -1,3 +1,4 @@
+import { moneyIfKnown } from '@/components/words';
 import { figuresAfter, type Handover, trial } from '@baker/domain';
 import { type ReactElement, useState } from 'react';
 import { Choices } from '@/components/Choices';
@@ -53,11 +54,7 @@ export function CancelSheet({ detail, subtitle, lastMethod }: DocumentSheetProps
       subtitle={subtitle}
       handover={handover}
       refusal={refusal}
-      outcome={
-        paid > 0 && (
-          <FigureLine strong label="You keep" value={kept === undefined ? '—' : format.money(kept)} />
-        )
-      }
+      outcome={paid > 0 && <FigureLine strong label="You keep" value={moneyIfKnown(kept, format)} />}
       danger
       saveLabel={title}
       onSave={() => (refunds ? handover.submit(save) : attempt(save))}

@@ -1,3 +1,4 @@
+import { moneyIfKnown } from '@/components/words';
 import { figuresAfter, trial } from '@baker/domain';
 import { type ReactElement, useState } from 'react';
 import { Choices } from '@/components/Choices';
@@ -50,7 +51,7 @@ export function RefundSheet({ detail, subtitle, lastMethod }: DocumentSheetProps
       refusal={refusal}
       outcome={
         ledger.cancelled ? (
-          <FigureLine strong label="You keep" value={result ? format.money(result.paid) : '—'} />
+          <FigureLine strong label="You keep" value={moneyIfKnown(result?.paid, format)} />
         ) : (
           <BalanceAfter figures={isUndecided ? undefined : result} />
         )

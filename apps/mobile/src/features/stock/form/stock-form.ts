@@ -11,7 +11,7 @@ import {
 } from '@baker/domain';
 import type { StockItemDraft, StockLevel } from '@baker/store';
 import { z } from 'zod';
-import { numberInput, orBlank, typedOrBlank } from '@/forms/inputs';
+import { numberInput, orBlank, quantityInput, typedOrBlank } from '@/forms/inputs';
 
 export interface TypedStockItem extends Record<
   'name' | 'packSize' | 'packPrice' | 'onHand' | 'lowThreshold' | 'gramsPerCup' | 'gramsEach' | 'barcode',
@@ -37,7 +37,7 @@ export function stockForm(
   format: Formatter,
 ): z.ZodType<StockItemDraft, TypedStockItem> {
   const { shape } = stockItemSchema;
-  const positive = numberInput(format, 'quantity', field.positiveQuantity);
+  const positive = quantityInput(format);
   const untouched = untouchedOnHand(opened, unit, format);
   return z
     .object({

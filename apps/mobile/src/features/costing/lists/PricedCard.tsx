@@ -19,7 +19,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function ProductCard({ product, servings, pricing, testID, onPress }: Props): ReactElement {
+export function PricedCard({ product, servings, pricing, testID, onPress }: Props): ReactElement {
   const { money, number } = useFormat();
   const price = typeof pricing === 'string' ? undefined : pricing;
   const status = price ? priceStatus(price) : INCOMPLETE;
