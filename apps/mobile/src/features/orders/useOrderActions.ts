@@ -1,10 +1,11 @@
 import { STAGE_MOVES, type StageMove, standingDocument } from '@baker/domain';
 import type { OrderDetail } from '@baker/store';
+import { useRef } from 'react';
 import type { Link } from '@/components/LinkRow';
 import { confirm } from '@/components/overlays';
 import { toastDone } from '@/components/toast';
 import { useAttempt } from '@/data/failure';
-import { useRun } from '@/data/store';
+import { useRun, useStore } from '@/data/store';
 import { openCancel } from '@/features/payments';
 import { useGo } from '@/navigation/routes';
 
@@ -16,7 +17,16 @@ interface OrderActions {
 export function useOrderActions({ order: { id, stage }, documents }: OrderDetail): OrderActions {
   const go = useGo();
   const run = useRun();
+  const store = useStore();
   const attempt = useAttempt();
+
+  // On a slow phone the screen can be a tap behind, so steps take turns and start from the stored stage.
+  const lastStep = useRef<Promise<unknown>>(undefined);
+  const step = async (move: StageMove): Promise<void> => {
+    await Promise.resolve(lastStep.current).catch(() => undefined);
+    const from = (await store.query('order', id))?.order.stage ?? stage;
+    await run('moveOrder', { id, from, move });
+  };
 
   const cancel = async (): Promise<void> => {
     const standing = standingDocument(documents);
@@ -47,7 +57,7 @@ export function useOrderActions({ order: { id, stage }, documents }: OrderDetail
   };
 
   return {
-    move: (move) => attempt(() => run('moveOrder', { id, from: stage, move })),
+    move: (move) => attempt(() => (lastStep.current = step(move))),
     menu: [
       STAGE_MOVES[stage].cancel !== undefined && {
         icon: 'ban-outline',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayAndTimeOf } from '@baker/domain';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { eventually, launch, openBooks, tap } from '../../../../test/phone';
 
@@ -28,4 +28,26 @@ test('the phone’s time picker changes an order’s time and keeps its day', as
     const saved = await books.query('order', id);
     expect(dayAndTimeOf(saved.order.dueAt)).toEqual({ day: dayAndTimeOf(now).day, time: '16:45' });
   });
+});
+
+test('four double taps on Advance deliver an order, though the screen is not redrawn between them', async () => {
+  const books = await openBooks();
+  const [id, clientId] = [randomUUID(), randomUUID()];
+  await books.run('saveClient', { id: clientId, name: 'Tom' });
+  const order = { id, clientId, title: 'Brownies', fulfilment: 'pickup', price: '20', items: [] };
+  await books.run('saveOrder', { ...order, dueAt: new Date().toISOString() });
+  await launch();
+  await tap(/Brownies/);
+  const advance = await eventually(() => screen.getByRole('button', { name: 'Advance' }));
+
+  const stages = [];
+  await act(async () => {
+    for (let taps = 0; taps < 4; taps += 1) {
+      fireEvent.press(advance);
+      fireEvent.press(advance);
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      stages.push((await books.query('order', id)).order.stage);
+    }
+  });
+  expect(stages).toEqual(['Confirmed', 'InProgress', 'Ready', 'Delivered']);
 });

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Stack } from '@/components/layout';
 import { TapShield } from '@/components/TapShield';
 import { Text } from '@/components/Text';
+import { useSingleTap } from '@/components/useSingleTap';
 
 export function StageActions({
   stage,
@@ -13,11 +14,12 @@ export function StageActions({
   onMove: (move: StageMove) => void;
 }): ReactElement {
   const { advance, back, reopen } = STAGE_MOVES[stage];
-  // The shield goes up after each tap, so that a double tap is one step.
+  // A double tap is one step, also when both halves come before the shield has been drawn.
+  const moveOnce = useSingleTap(onMove);
   const [taps, setTaps] = useState(0);
   const make = (move: StageMove) => () => {
     setTaps(taps + 1);
-    onMove(move);
+    moveOnce(move);
   };
   return (
     <>
