@@ -33,7 +33,7 @@ export const pullAnswerSchema = z.object({
 });
 export type PullAnswer = z.infer<typeof pullAnswerSchema>;
 
-export const pushResultSchema = z.object({
+const pushResultSchema = z.object({
   id: z.string(),
   /** Ids are unique only within a type. */
   type: z.string(),
