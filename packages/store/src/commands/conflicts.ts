@@ -1,7 +1,7 @@
 import { RECORD_SCHEMAS, Refusal } from '@baker/domain';
 import type { CommandContext } from '../context';
 import { withFreshCaches } from '../records/caches';
-import { readLiveRecord } from '../records/read';
+import { readLiveRecord, readRecord } from '../records/read';
 import { fieldsOf, type TypedRecord } from '../records/row';
 import { writeRecord, writeTombstone } from '../records/write';
 
