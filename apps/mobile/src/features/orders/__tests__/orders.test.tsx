@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayAndTimeOf } from '@baker/domain';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { eventually, launch, openBooks, tap } from '../../../../test/phone';
 
@@ -38,13 +38,14 @@ test('four double taps on Advance deliver an order, though the screen is not red
   await books.run('saveOrder', { ...order, dueAt: new Date().toISOString() });
   await launch();
   await tap(/Brownies/);
-  const advance = await eventually(() => screen.getByRole('button', { name: 'Advance' }));
+  // The button as it was drawn at Pending.
+  const { onPress } = (await eventually(() => screen.UNSAFE_getByProps({ label: 'Advance' }))).props;
 
   const stages = [];
   await act(async () => {
     for (let taps = 0; taps < 4; taps += 1) {
-      fireEvent.press(advance);
-      fireEvent.press(advance);
+      onPress();
+      onPress();
       await new Promise((resolve) => setTimeout(resolve, 500));
       stages.push((await books.query('order', id)).order.stage);
     }
