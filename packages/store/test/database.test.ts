@@ -32,7 +32,7 @@ test('a write that fails part-way leaves nothing, and the next one works', async
 test('a full disk is reported as such', async () => {
   const phone = await openBakery({ path: temporaryPath() });
   phone.sqlite.pragma('max_page_count = 1');
-  const lines = Array.from({ length: 80 }, () => line('1.00'));
+  const lines = Array.from({ length: 80 }, () => ({ ...line('1.00'), description: 'Cake '.repeat(99) }));
   await expect(phone.save('0', { lines })).rejects.toThrow('disk is full');
   expect(await phone.query('hasDocuments')).toBe(false);
 });
