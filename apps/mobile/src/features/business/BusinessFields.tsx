@@ -32,7 +32,7 @@ export function BusinessFields({ currencyLocked }: { currencyLocked: boolean }):
             name="currency"
             label="Currency"
             choices={CURRENCY_CHOICES}
-            hint="It is fixed once you have a quote or an invoice."
+            hint="Amounts are not converted. It is fixed once you have a quote or an invoice."
           />
         )}
       </Card>
