@@ -9,7 +9,7 @@ export interface SyncTables {
     /** By the phone's clock. Null until a pull has reached the end. */
     syncedAt: string | null;
   };
-  /** The one batch that has been sent, or is about to be, and is not yet answered. */
+  /** The batch that is not yet answered, and the one that follows it. */
   outbox: { versions: string; batch: string };
   /** Versions that the server would not take. They wait for an edit or a retry. */
   refusedWrites: { writeId: string; type: RecordType; id: string; message: string };

@@ -10,9 +10,13 @@ import { IS_WAITING } from './waiting';
 // With one more record of the largest size a batch stays near a megabyte, which a weak signal can carry.
 const BATCH_BYTES = 750_000;
 
+const PLACE = sql<number>`rowid`;
+
 type SentVersion = [type: RecordType, id: string, writeId: string, baseWriteId: string | null];
 
 export interface Outgoing {
+  /** Its row in the outbox. */
+  place: number;
   versions: SentVersion[];
   batch: string;
 }
@@ -24,12 +28,14 @@ function sentText({ body, updatedAt, writeId, baseWriteId }: WaitingRow): string
   return `${body.slice(0, -1)},${version.slice(1)}`;
 }
 
+/** Without the records of an unanswered batch, whose next versions need its outcome for their base. */
 async function oldestWaiting({ db }: QueryContext): Promise<WaitingRow[]> {
   // Sizes first, so that a thousand large records are never read at once.
   const { rows } = await sql<WaitingRow>`
     with oldest as (
       select rowid as place, updatedAt, octet_length(body) as bytes from records
-      where ${IS_WAITING} order by updatedAt limit ${SYNC_LIMITS.records}
+      where ${IS_WAITING} and id not in (select value ->> 1 from outbox, json_each(versions))
+      order by updatedAt limit ${SYNC_LIMITS.records}
     ), measured as (
       select place, sum(bytes) over (order by updatedAt rows unbounded preceding) - bytes as before from oldest
     )
@@ -38,11 +44,17 @@ async function oldestWaiting({ db }: QueryContext): Promise<WaitingRow[]> {
   return rows;
 }
 
-/** The batch to send. It is stored, and sent unchanged until it is answered, also after a restart. */
-export async function nextOutgoing(context: QueryContext): Promise<Outgoing | undefined> {
+/** The batch to send after this one. It is stored, and sent unchanged until it is answered, also after a restart. */
+export async function nextOutgoing(context: QueryContext, after?: Outgoing): Promise<Outgoing | undefined> {
   const { db } = context;
-  const stored = await db.selectFrom('outbox').selectAll().executeTakeFirst();
-  if (stored) return { versions: JSON.parse(stored.versions) as SentVersion[], batch: stored.batch };
+  const stored = await db
+    .selectFrom('outbox')
+    .select([PLACE.as('place'), 'versions', 'batch'])
+    .where(PLACE, '>', after?.place ?? 0)
+    .orderBy(PLACE)
+    .limit(1)
+    .executeTakeFirst();
+  if (stored) return { ...stored, versions: JSON.parse(stored.versions) as SentVersion[] };
 
   const rows = await oldestWaiting(context);
   if (rows.length === 0) return undefined;
@@ -51,8 +63,12 @@ export async function nextOutgoing(context: QueryContext): Promise<Outgoing | un
   );
   const batch = `{"records":{${lists.join()}}}`;
   const versions = rows.map((row): SentVersion => [row.type, row.id, row.writeId, row.baseWriteId]);
-  await putRows(db, 'outbox', [{ versions: JSON.stringify(versions), batch }]);
-  return { versions, batch };
+  const { place } = await db
+    .insertInto('outbox')
+    .values({ versions: JSON.stringify(versions), batch })
+    .returning(PLACE.as('place'))
+    .executeTakeFirstOrThrow();
+  return { place, versions, batch };
 }
 
 /** A version that was edited meanwhile stays local. Only a write that stands becomes that edit's base. */
@@ -70,7 +86,7 @@ async function markAnswered({ db }: QueryContext, versions: SentVersion[], stand
 
 export async function settleOutgoing(
   context: QueryContext,
-  { versions }: Outgoing,
+  { place, versions }: Outgoing,
   { results, stamps }: PushAnswer,
 ): Promise<void> {
   const { db } = context;
@@ -88,7 +104,7 @@ export async function settleOutgoing(
   await markAnswered(context, standing, true);
   await markAnswered(context, beaten, false);
   await putRows(db, 'refusedWrites', refused);
-  await db.deleteFrom('outbox').execute();
+  await db.deleteFrom('outbox').where(PLACE, '=', place).execute();
   if (stamps) {
     await db
       .updateTable('syncCursor')

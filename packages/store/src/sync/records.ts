@@ -1,8 +1,8 @@
-import type { PullAnswer } from '@baker/domain';
+import type { PullAnswer, PushAnswer } from '@baker/domain';
 import type { SignedInApi } from '../account/signed-in-api';
 import type { Store } from '../store';
 import { applyPage, offerEverythingAgain } from './inbox';
-import { nextOutgoing, settleOutgoing } from './outbox';
+import { nextOutgoing, type Outgoing, settleOutgoing } from './outbox';
 
 // A commit rewrites much of each index, since ids are random, so a long pull commits ever more pages at once.
 const MOST_PAGES_A_COMMIT = 8;
@@ -15,15 +15,32 @@ export interface PullProgress {
   total?: number;
 }
 
+/** Does database work while a request travels. Both settle first, so that neither outlives the sync. */
+async function alongside<Answer, Result>(
+  request: Promise<Answer>,
+  work: () => Promise<Result>,
+): Promise<[Answer, Result]> {
+  // The pause lets the request leave before the work takes the thread.
+  const steps = [request, new Promise((resolve) => setTimeout(resolve, 0)).then(work)] as const;
+  await Promise.allSettled(steps);
+  return Promise.all(steps);
+}
+
+/** One batch travels at a time. Meanwhile the last one's answer is stored, and the next is made ready. */
 async function pushAll(store: Store, api: RecordsApi): Promise<void> {
-  let outgoing = await store.transact(nextOutgoing);
+  let answered: [Outgoing, PushAnswer] | undefined;
+  const prepare = (after?: Outgoing): Promise<Outgoing | undefined> =>
+    store.transact(async (context) => {
+      if (answered) await settleOutgoing(context, ...answered);
+      answered = undefined;
+      return nextOutgoing(context, after);
+    });
+  let outgoing = await prepare();
   while (outgoing) {
     const sent = outgoing;
-    const answer = await api.push(sent.batch);
-    outgoing = await store.transact(async (context) => {
-      await settleOutgoing(context, sent, answer);
-      return nextOutgoing(context);
-    });
+    const [answer, following] = await alongside(api.push(sent.batch), () => prepare(sent));
+    answered = [sent, answer];
+    outgoing = following ?? (await prepare());
   }
 }
 
@@ -69,13 +86,8 @@ async function pullAll(
     if (restored) return restored;
     const last = pages.at(-1) as PullAnswer;
     if (!last.hasMore) return keep(pages).then(() => last);
-    // The next pages travel while these are stored. Both settle first, so that neither outlives the sync.
-    const steps = [
-      pullPages(api, last.until, Math.min(Math.ceil(commits / 3), MOST_PAGES_A_COMMIT)),
-      keep(pages),
-    ] as const;
-    await Promise.allSettled(steps);
-    [pages] = await Promise.all(steps);
+    const count = Math.min(Math.ceil(commits / 3), MOST_PAGES_A_COMMIT);
+    [pages] = await alongside(pullPages(api, last.until, count), () => keep(pages));
   }
 }
 
