@@ -7,7 +7,9 @@ export type Money = number;
 export const MAX_MONEY: Money = 99_999_999_999;
 
 export function toMoney(text: string | undefined): Money {
-  return text === undefined ? 0 : Number(roundScaled(exact(text), 2));
+  if (text === undefined) return 0;
+  // Nearly every amount is stored with two decimals, and a first sync reads thousands.
+  return /^\d{1,9}\.\d\d$/.test(text) ? Number(text.replace('.', '')) : Number(roundScaled(exact(text), 2));
 }
 
 export function exactMoney(amount: Money): Exact {

@@ -86,7 +86,7 @@ async function pullAll(
     if (restored) return restored;
     const last = pages.at(-1) as PullAnswer;
     if (!last.hasMore) return keep(pages).then(() => last);
-    const count = Math.min(Math.ceil(commits / 3), MOST_PAGES_A_COMMIT);
+    const count = Math.min(commits, MOST_PAGES_A_COMMIT);
     [pages] = await alongside(pullPages(api, last.until, count), () => keep(pages));
   }
 }

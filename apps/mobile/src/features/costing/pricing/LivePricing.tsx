@@ -1,6 +1,7 @@
 import { type Context, createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useRead } from '@/data/store';
+import { createLiveValue } from '@/forms/live-value';
 import type { TypedCosting } from '../editor/typed-costing';
 import { costView, type CostView, type Sources } from './cost-view';
 import { priceView, type PriceView } from './price-view';
@@ -8,7 +9,7 @@ import { priceView, type PriceView } from './price-view';
 // Three contexts, so that a margin redraws only what shows a price, and a quantity only what shows a cost.
 const SourcesContext = createContext<Sources | null>(null);
 const CostContext = createContext<CostView | null>(null);
-const PriceContext = createContext<PriceView | null>(null);
+const LivePrice = createLiveValue<PriceView>();
 
 function useProvided<Value>(context: Context<Value | null>): Value {
   const value = use(context);
@@ -18,7 +19,7 @@ function useProvided<Value>(context: Context<Value | null>): Value {
 
 export const useSources = (): Sources => useProvided(SourcesContext);
 export const useCostView = (): CostView => useProvided(CostContext);
-export const usePriceView = (): PriceView => useProvided(PriceContext);
+export const usePriceView = LivePrice.useValue;
 
 const COST_FIELDS = ['rows', 'servings', 'baseRecipeId', 'overhead', 'labourMinutes'] as const;
 const CHARGE_FIELDS = ['marginPct', 'ownPrice', 'ownPerServing'] as const;
@@ -53,7 +54,7 @@ export function LivePricing<Saved>({ control, sources, children }: Props<Saved>)
   return (
     <SourcesContext value={sources}>
       <CostContext value={cost}>
-        <PriceContext value={price}>{children}</PriceContext>
+        <LivePrice.Provider value={price}>{children}</LivePrice.Provider>
       </CostContext>
     </SourcesContext>
   );

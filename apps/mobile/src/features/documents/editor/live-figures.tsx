@@ -10,9 +10,10 @@ import {
   trial,
 } from '@baker/domain';
 import type { DocumentDraft } from '@baker/store';
-import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useFormat } from '@/data/business';
+import { createLiveValue } from '@/forms/live-value';
 import type { DocumentForm, TypedCharges } from './document-form';
 import type { TypedDocument } from './typed-document';
 
@@ -39,7 +40,8 @@ function figuresOf(charges: TypedCharges, currency: string): LiveFigures {
   };
 }
 
-const LiveFiguresContext = createContext<Trial<LiveFigures>>({});
+const Live = createLiveValue<Trial<LiveFigures>>();
+export const useLiveFigures = Live.useValue;
 
 interface Props {
   control: Control<TypedDocument, unknown, DocumentDraft>;
@@ -56,9 +58,5 @@ export function LiveFiguresProvider({ control, schema, children }: Props): React
     const charges = schema.safeParse({ lines, discount, taxPct, shipping, deposit }).data;
     return trial(charges, (read) => figuresOf(read, currency));
   }, [typed, schema, currency]);
-  return <LiveFiguresContext value={figures}>{children}</LiveFiguresContext>;
-}
-
-export function useLiveFigures(): Trial<LiveFigures> {
-  return use(LiveFiguresContext);
+  return <Live.Provider value={figures}>{children}</Live.Provider>;
 }
