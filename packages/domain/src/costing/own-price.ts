@@ -1,6 +1,5 @@
-import { currencyDecimals } from '../numbers/currency';
 import { exact } from '../numbers/exact';
-import { MAX_MONEY, type Money, moneyText, toMoney } from '../numbers/money';
+import { MAX_MONEY, type Money, moneyText, smallestCoin, toMoney } from '../numbers/money';
 import type { Recipe } from '../records/recipe';
 
 export type OwnPrice = Pick<Recipe, 'ownPrice' | 'ownPricePer'>;
@@ -28,7 +27,7 @@ const TIDY_STEPS: readonly Money[] = [50, 1_00, 5_00];
  * and 500. None of them is below margin.
  */
 export function tidyPrices(sellPrice: Money, servings: number, currency: string): Money[] {
-  const scale = currencyDecimals(currency) === 0 ? 100 : 1;
+  const scale = smallestCoin(currency);
   const tidy = TIDY_STEPS.map((step) => step * scale).map(
     (step) => Number(exact(sellPrice).div(servings).div(step).ceil().n) * step,
   );

@@ -1,6 +1,5 @@
-import { currencyDecimals } from '../numbers/currency';
 import { type Exact, exact, fixedText, percentText, roundScaled } from '../numbers/exact';
-import { type Money, roundMoney, sumMoney } from '../numbers/money';
+import { type Money, roundMoney, smallestCoin, sumMoney } from '../numbers/money';
 import { COMPONENT_CATEGORIES } from '../records/recipe';
 import { type CostLine, type CostPart, isGap, totalCost } from './cost';
 import type { Price } from './pricing';
@@ -32,7 +31,7 @@ export function partsOf(lines: readonly CostLine[]): CostPart[] {
 export function partAmounts(lines: readonly CostLine[], currency: string): Money[] | undefined {
   const total = totalCost(lines);
   if (isGap(total)) return undefined;
-  const coin = currencyDecimals(currency) === 0 ? 100 : 1;
+  const coin = smallestCoin(currency);
   const inCoins = partsOf(lines)
     .map((part) => totalCost(lines.filter((line) => line.part === part)))
     .flatMap((cost) => (isGap(cost) ? [] : [cost.mul(100).div(coin)]));

@@ -21,6 +21,11 @@ export function moneyText(amount: Money): string {
   return fixedText(exactMoney(amount), 2);
 }
 
+/** The smallest amount that can be paid in the currency. */
+export function smallestCoin(currency: string): Money {
+  return currencyDecimals(currency) === 0 ? 100 : 1;
+}
+
 /** Rounds half-up to the smallest amount that can be paid in the currency. */
 export function roundMoney(value: Exact, currency: string): Money {
   return currencyDecimals(currency) === 0
